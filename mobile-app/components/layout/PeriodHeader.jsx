@@ -1,0 +1,89 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SIZES, SPACING } from '../../constants';
+import { useTheme } from '../../hooks/useTheme';
+import IconButton from '../controls/IconButton';
+import Touchable from '../controls/Touchable';
+import AppText from '../text/AppText';
+
+/**
+ * Names a week, month or year, with arrows to the previous and the next one.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {() => void} [props.onPrevious] The arrow is disabled without it.
+ * @param {() => void} [props.onNext] The arrow is disabled without it.
+ * @param {string} [props.previousLabel]
+ * @param {string} [props.nextLabel]
+ * @param {() => void} [props.onTitlePress]
+ * @param {React.ElementType} [props.titleIcon] A Lucide icon that hints at what the press does.
+ * @param {React.ReactNode} [props.trailing] Shown before the arrows.
+ */
+export default function PeriodHeader({
+  title,
+  subtitle,
+  onPrevious,
+  onNext,
+  previousLabel,
+  nextLabel,
+  onTitlePress,
+  titleIcon: TitleIcon,
+  trailing,
+  style,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  const titles = (
+    <>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        {TitleIcon && <TitleIcon size={SIZES.icon} color={colors.textMuted} />}
+      </View>
+      {subtitle ? (
+        <AppText variant="detail" tone="muted">
+          {subtitle}
+        </AppText>
+      ) : null}
+    </>
+  );
+
+  return (
+    <View style={[styles.header, style]}>
+      {onTitlePress ? (
+        <Touchable onPress={onTitlePress} style={styles.titles}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
+      {trailing}
+      <IconButton
+        icon={ChevronLeft}
+        label={previousLabel ?? t('common.previous')}
+        haptic="light"
+        isDisabled={!onPrevious}
+        onPress={onPrevious}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={nextLabel ?? t('common.next')}
+        haptic="light"
+        isDisabled={!onNext}
+        onPress={onNext}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', borderRadius: RADII.cell },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flexShrink: 1 },
+});

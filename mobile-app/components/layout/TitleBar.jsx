@@ -1,0 +1,89 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Menu from 'lucide-react-native/icons/menu';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../constants';
+import IconButton from '../controls/IconButton';
+import AppText from '../text/AppText';
+
+const NAVIGATION_ICONS = { back: ChevronLeft, close: X, menu: Menu };
+
+function NavigationButton({ type, onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function handleDefaultPress() {
+    if (type === 'menu') navigation.dispatch(DrawerActions.openDrawer());
+    else navigation.goBack();
+  }
+
+  return (
+    <IconButton
+      icon={NAVIGATION_ICONS[type]}
+      label={t(`common.${type}`)}
+      onPress={onPress ?? handleDefaultPress}
+    />
+  );
+}
+
+/**
+ * The top bar of a screen, for Screen's `header`.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {'back'|'close'|'menu'|'none'} [props.leading]
+ * @param {() => void} [props.onLeadingPress] Replaces going back or opening the drawer.
+ * @param {React.ReactNode} [props.trailing] Usually an IconButton.
+ * @param {boolean} [props.isLarge] A large, left-aligned title instead of a centred one.
+ */
+export default function TitleBar({
+  title,
+  subtitle,
+  leading = 'back',
+  onLeadingPress,
+  trailing,
+  isLarge = false,
+}) {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        {leading !== 'none' && <NavigationButton type={leading} onPress={onLeadingPress} />}
+      </View>
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant={isLarge ? 'title' : 'heading'}
+          isCentered={!isLarge}
+          numberOfLines={2}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="detail" tone="muted" isCentered={!isLarge}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.side}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  side: {
+    minWidth: SIZES.touchTarget,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+  },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export { useDateFormat } from './useDateFormat';
+export { useLayout } from './useLayout';
+export { useTheme } from './useTheme';
