@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { announce } from '../feedback/announce';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../constants';
+import AlertText from '../text/AlertText';
 import AppText from '../text/AppText';
 
 /**
@@ -10,29 +10,30 @@ import AppText from '../text/AppText';
  * @param {string} [props.label]
  * @param {string} [props.hint] Hidden while there is an error.
  * @param {string} [props.error] Translated text.
+ * @param {React.ReactNode} [props.sideControl] A 48-point control before `children`.
  */
-export default function FieldFrame({ label, hint, error, style, children }) {
-  useEffect(() => {
-    // Browsers speak the alert role by themselves.
-    if (error && Platform.OS !== 'web') announce(error);
-  }, [error]);
+export default function FieldFrame({ label, hint, error, sideControl, style, children }) {
+  const textStyle = sideControl && styles.indented;
 
   return (
     <View style={[styles.frame, style]}>
       {label ? (
         // The control has the same text as its accessible name.
-        <AppText aria-hidden variant="label" tone="muted">
+        <AppText aria-hidden variant="label" tone="muted" style={textStyle}>
           {label}
         </AppText>
       ) : null}
-      {children}
-      {error ? (
-        <AppText role="alert" variant="detail" tone="danger">
-          {error}
-        </AppText>
-      ) : null}
+      {sideControl ? (
+        <View style={styles.row}>
+          {sideControl}
+          <View style={styles.fill}>{children}</View>
+        </View>
+      ) : (
+        children
+      )}
+      {error ? <AlertText message={error} style={textStyle} /> : null}
       {hint && !error ? (
-        <AppText variant="detail" tone="muted">
+        <AppText variant="detail" tone="muted" style={textStyle}>
           {hint}
         </AppText>
       ) : null}
@@ -42,4 +43,7 @@ export default function FieldFrame({ label, hint, error, style, children }) {
 
 const styles = StyleSheet.create({
   frame: { gap: 6 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  fill: { flex: 1 },
+  indented: { marginLeft: SIZES.field + SPACING.sm },
 });

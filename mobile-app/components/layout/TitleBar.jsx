@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants';
+import { useGoBack } from '../../hooks/useGoBack';
 import IconButton from '../controls/IconButton';
 import AppText from '../text/AppText';
 
@@ -13,10 +14,11 @@ const NAVIGATION_ICONS = { back: ChevronLeft, close: X, menu: Menu };
 function NavigationButton({ type, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useGoBack();
 
   function handleDefaultPress() {
     if (type === 'menu') navigation.dispatch(DrawerActions.openDrawer());
-    else navigation.goBack();
+    else goBack();
   }
 
   return (

@@ -1,0 +1,38 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { DURATIONS_MS } from '../../constants';
+import SheetPanel from './SheetPanel';
+
+/**
+ * A modal bottom sheet that fits its content and scrolls. It covers every screen, so close it
+ * before navigating or opening a system picker.
+ *
+ * @param {object} props
+ * @param {boolean} props.isOpen
+ * @param {() => void} props.onClose Called by the close button, scrim, drag, back button and Escape.
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {boolean} [props.hasHeader] When false, `title` is only the accessible name.
+ * @param {boolean} [props.isLocked] Prevents the user from closing the sheet.
+ * @param {boolean} [props.isContentDraggable] Set to false for content with its own drag gestures.
+ */
+export default function Sheet(props) {
+  const { isOpen } = props;
+  // The closing animation shows the last open content, so owners can clear their state at once.
+  const [lastOpenProps, setLastOpenProps] = useState(null);
+  if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
+
+  useLayoutEffect(() => {
+    // The keyboard of a field behind the sheet would cover the sheet.
+    if (isOpen && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isOpen]);
+
+  const isClosing = !isOpen && lastOpenProps !== null;
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timeoutId = setTimeout(() => setLastOpenProps(null), DURATIONS_MS.sheetClose);
+    return () => clearTimeout(timeoutId);
+  }, [isClosing]);
+
+  return lastOpenProps && <SheetPanel {...lastOpenProps} isOpen={isOpen} />;
+}
