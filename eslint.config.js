@@ -54,7 +54,10 @@ export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'playwright-report']),
   expoConfig,
   {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     rules: {
+      // Node gives CommonJS packages such as chinese-days a default export only.
+      'import/no-named-as-default-member': 'off',
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-nested-ternary': 'error',

@@ -1,0 +1,28 @@
+// Finds in a snapshot what createBalancingEntries needs to know about an action's subjects.
+import { buildRecordSet, flattenRecordSet } from '../records/recordSet.js';
+import { getFamilyCollection, getShards } from '../snapshot/readSnapshot.js';
+import { FAMILY_SHARD_KEY, getMonthShardKey, toRecordSet } from '../snapshot/shard.js';
+import { createBalancingEntries } from './balancingEntries.js';
+import { collectSubjectIds, getSubjectId } from './subjects.js';
+
+function listSubjectShardKeys(snapshot, changes) {
+  const specialPlansById = getFamilyCollection(snapshot, 'specialPlans');
+  const shardKeys = flattenRecordSet(changes).flatMap(({ collection, record }) => {
+    const subjectId = getSubjectId(collection, record);
+    if (subjectId === undefined) return [];
+    const specialPlan = specialPlansById.get(subjectId);
+    return specialPlan
+      ? [FAMILY_SHARD_KEY, getMonthShardKey(specialPlan)]
+      : [getMonthShardKey(record)];
+  });
+  return [...new Set(shardKeys)];
+}
+
+/** @param {import('../snapshot/readSnapshot.js').Snapshot} snapshot Already holds `changes`. */
+export function createEntriesForChanges(snapshot, changes, context) {
+  const subjectIds = collectSubjectIds(changes);
+  const subjectEntries = getShards(snapshot, listSubjectShardKeys(snapshot, changes))
+    .flatMap((shard) => flattenRecordSet(toRecordSet(shard)))
+    .filter(({ collection, record }) => subjectIds.has(getSubjectId(collection, record)));
+  return createBalancingEntries(buildRecordSet(subjectEntries), context);
+}

@@ -1,0 +1,135 @@
+// Field rules, declared once for forms, the server and backup files.
+import * as v from 'valibot';
+import { isValidDate } from '../dates/localDate.js';
+
+export const LIMITS = {
+  memberName: 20,
+  tagName: 16,
+  title: 60,
+  notes: 500,
+  goalItemText: 80,
+  goalItemCount: 100,
+  giftName: 30,
+  templateName: 30,
+  templateItemCount: 50,
+  reason: 60,
+  emoji: 32,
+  planPoints: 999,
+  points: 99999,
+  stock: 9999,
+  reminderCount: 5,
+  repeatInterval: 99,
+  occurrenceCount: 366,
+  imageBytes: 64 * 1024,
+};
+
+export const QUADRANTS = ['Q1', 'Q2', 'Q3', 'Q4'];
+export const DEFAULT_QUADRANT = 'Q4';
+
+const TIMESTAMP_PATTERN = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const CANONICAL_TIMESTAMP_PATTERN = /\.\d{3}Z$/;
+// With the u flag, the surrogate range matches only unpaired halves. PostgreSQL stores neither.
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+
+/** An issue's message is JSON, so that a form can translate it and name the limit. */
+export const encodeIssue = (code, params) => JSON.stringify({ code, ...params });
+
+export const isStorableText = (text) => !UNSTORABLE_CHARACTER.test(text);
+
+/** Canonical timestamps compare as strings. */
+function normalizeTimestamp(timestamp) {
+  return CANONICAL_TIMESTAMP_PATTERN.test(timestamp)
+    ? timestamp
+    : new Date(timestamp).toISOString();
+}
+
+/** Accepts full-width digits, a typographic minus and thousands separators. Otherwise NaN. */
+export function parseTypedInteger(input) {
+  const text = String(input).normalize('NFKC').trim().replace('−', '-');
+  return /^[+-]?(\d+|\d{1,3}(,\d{3})+)$/.test(text) ? Number(text.replaceAll(',', '')) || 0 : NaN;
+}
+
+export const idField = v.pipe(v.string(), v.uuid(encodeIssue('invalidId')), v.toLowerCase());
+
+export const timestampField = v.pipe(
+  v.string(),
+  v.check(
+    (text) => TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text)),
+    encodeIssue('invalidTimestamp'),
+  ),
+  v.transform(normalizeTimestamp),
+);
+
+export const dateField = v.pipe(
+  v.string(encodeIssue('invalidDate')),
+  v.check(isValidDate, encodeIssue('invalidDate')),
+);
+
+export const monthField = v.pipe(
+  v.string(),
+  v.regex(/^\d{4}-(0[1-9]|1[0-2])$/, encodeIssue('invalidMonth')),
+);
+
+export const timeField = v.pipe(
+  v.string(encodeIssue('invalidTime')),
+  v.isoTime(encodeIssue('invalidTime')),
+);
+
+export const colorField = v.pipe(
+  v.string(encodeIssue('invalidColor')),
+  v.hexColor(encodeIssue('invalidColor')),
+);
+
+export const quadrantField = v.nullish(v.picklist(QUADRANTS), DEFAULT_QUADRANT);
+
+export const flagField = v.nullish(v.boolean(), false);
+
+export function createTextField(max) {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxCodePoints(max, encodeIssue('tooLong', { max })),
+    v.check(isStorableText, encodeIssue('invalidText')),
+  );
+}
+
+export function createRequiredTextField(max) {
+  return v.pipe(createTextField(max), v.nonEmpty(encodeIssue('required')));
+}
+
+export const emojiField = v.nullish(createTextField(LIMITS.emoji));
+
+export function createIntegerField(min, max) {
+  return v.custom(
+    (value) => Number.isInteger(value) && value >= min && value <= max,
+    encodeIssue('integerRange', { min, max }),
+  );
+}
+
+/** An integer as a form holds it: a number, or the text that was typed. */
+export function createTypedIntegerField(min, max) {
+  return v.pipe(v.unknown(), v.transform(parseTypedInteger), createIntegerField(min, max));
+}
+
+export function createListField(itemSchema, max) {
+  const listSchema = v.pipe(v.array(itemSchema), v.maxLength(max, encodeIssue('tooMany', { max })));
+  return v.nullish(listSchema, () => []);
+}
+
+/** A check for an object schema that reports on `endKey`. */
+export function createDateOrderCheck(startKey, endKey) {
+  return v.forward(
+    v.partialCheck(
+      [[startKey], [endKey]],
+      (values) => values[endKey] >= values[startKey],
+      encodeIssue('endBeforeStart'),
+    ),
+    [endKey],
+  );
+}
+
+export const memberIdsField = v.pipe(
+  v.array(idField),
+  v.transform((memberIds) => [...new Set(memberIds)]),
+  v.nonEmpty(encodeIssue('chooseMember')),
+);

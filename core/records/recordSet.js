@@ -1,0 +1,26 @@
+/** @typedef {Record<string, object[]>} RecordSet Records by collection name; each is optional. */
+
+/** @returns {{ collection: string, record: object }[]} */
+export function flattenRecordSet(recordSet) {
+  return Object.entries(recordSet).flatMap(([collection, records]) =>
+    records.map((record) => ({ collection, record })),
+  );
+}
+
+/** The inverse of flattenRecordSet. */
+export function buildRecordSet(entries) {
+  const recordSet = {};
+  for (const { collection, record } of entries) {
+    recordSet[collection] ??= [];
+    recordSet[collection].push(record);
+  }
+  return recordSet;
+}
+
+/** @param {RecordSet[]} recordSets */
+export const concatRecordSets = (recordSets) =>
+  buildRecordSet(recordSets.flatMap(flattenRecordSet));
+
+export function countRecords(recordSet) {
+  return Object.values(recordSet).reduce((count, records) => count + records.length, 0);
+}

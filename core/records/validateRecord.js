@@ -1,0 +1,59 @@
+// Validation of records that come from outside: a sync request or a backup file.
+import * as v from 'valibot';
+import { MAX_DATE, MIN_DATE } from '../dates/localDate.js';
+import { LIMITS, isStorableText } from './fields.js';
+import { RECORD_SCHEMAS } from './schemas.js';
+
+export const MAX_RECORD_DEPTH = 8;
+
+const ISSUE_DESCRIPTIONS = {
+  required: () => 'expected a non-empty string',
+  tooLong: ({ max }) => `expected at most ${max} characters`,
+  tooMany: ({ max }) => `expected at most ${max} items`,
+  integerRange: ({ min, max }) => `expected an integer from ${min} to ${max}`,
+  invalidText: () => 'contains a NUL character or an unpaired surrogate',
+  invalidDate: () => `expected a YYYY-MM-DD date from ${MIN_DATE} to ${MAX_DATE}`,
+  invalidMonth: () => 'expected a YYYY-MM month',
+  invalidTime: () => 'expected an HH:mm time',
+  invalidTimestamp: () => 'expected an ISO 8601 timestamp',
+  invalidColor: () => 'expected a hex colour',
+  invalidId: () => 'expected a UUID',
+  invalidDerivedId: () => "expected the UUID v5 derived from the owning record's id",
+  invalidImage: () => `expected base64 of at most ${LIMITS.imageBytes} bytes`,
+};
+
+// Valibot's own messages quote the received value, which may be large or private.
+function describeIssue(issue) {
+  if (issue.input === undefined) return 'is missing';
+  if (!issue.message.startsWith('{')) return `expected ${issue.expected}`;
+  const { code, ...params } = JSON.parse(issue.message);
+  return ISSUE_DESCRIPTIONS[code](params);
+}
+
+/** Covers the unknown fields too, which the schemas let through. */
+function findUnstorableValue(value, depth) {
+  if (typeof value === 'string') {
+    return isStorableText(value) ? undefined : ISSUE_DESCRIPTIONS.invalidText();
+  }
+  if (value === null || typeof value !== 'object') return undefined;
+  if (depth > MAX_RECORD_DEPTH) return `is nested deeper than ${MAX_RECORD_DEPTH} levels`;
+  for (const key of Object.keys(value)) {
+    const reason = findUnstorableValue(key, depth) ?? findUnstorableValue(value[key], depth + 1);
+    if (reason) return reason;
+  }
+  return undefined;
+}
+
+/**
+ * @param {string} collection One of COLLECTIONS.
+ * @returns {{ record: object } | { reason: string }} The record with its defaults, or the fault.
+ */
+export function validateRecord(collection, input) {
+  const result = v.safeParse(RECORD_SCHEMAS[collection], input, { abortEarly: true });
+  if (!result.success) {
+    const [issue] = result.issues;
+    return { reason: `${v.getDotPath(issue) ?? 'record'}: ${describeIssue(issue)}` };
+  }
+  const reason = findUnstorableValue(result.output, 1);
+  return reason ? { reason: `record: ${reason}` } : { record: result.output };
+}

@@ -1,0 +1,103 @@
+// A repeat rule as a form holds it, and what saving it would create.
+import * as v from 'valibot';
+import { isHolidayYearKnown } from '../calendar/holidays.js';
+import { addDays, getWeekday } from '../dates/localDate.js';
+import {
+  LIMITS,
+  createDateOrderCheck,
+  createTypedIntegerField,
+  encodeIssue,
+} from '../records/fields.js';
+import { REPEAT_KINDS, repeatRuleFields } from '../records/schemas.js';
+import { repeatDates } from './repeatDates.js';
+
+export const DEFAULT_REPEAT_DAY_COUNT = 28;
+
+const hasWeekdays = (rule) => rule.kind !== 'weekdays' || rule.weekdays.length > 0;
+
+const hasMonthDays = (rule) =>
+  rule.kind !== 'monthDays' || rule.monthDays.length > 0 || Boolean(rule.includesLastDay);
+
+// A rule can be expanded only once all of its fields are valid.
+const matchingDayCheck = v.rawCheck(({ dataset, addIssue }) => {
+  if (!dataset.issues && repeatDates(dataset.value, 1).length === 0) {
+    addIssue({ message: encodeIssue('noMatchingDay') });
+  }
+});
+
+const repeatingRuleSchema = v.pipe(
+  v.looseObject({
+    ...repeatRuleFields,
+    kind: v.picklist(REPEAT_KINDS.filter((kind) => kind !== 'none')),
+    interval: v.nullish(createTypedIntegerField(1, LIMITS.repeatInterval)),
+  }),
+  createDateOrderCheck('startDate', 'endDate'),
+  v.forward(v.check(hasWeekdays, encodeIssue('chooseDay')), ['weekdays']),
+  v.forward(v.check(hasMonthDays, encodeIssue('chooseDay')), ['monthDays']),
+  v.forward(matchingDayCheck, ['endDate']),
+);
+
+/** With kind 'none' the other fields are hidden in the form, so they are dropped unchecked. */
+export const repeatDraftSchema = v.variant('kind', [
+  v.object({ kind: v.literal('none') }),
+  repeatingRuleSchema,
+]);
+
+/** Starts as 'none', with values ready for whichever kind is chosen next. */
+export function createRepeatDraft({ date, weekStart, region }) {
+  return {
+    kind: 'none',
+    weekdays: [getWeekday(date)],
+    monthDays: [Number(date.slice(8))],
+    includesLastDay: false,
+    interval: '1',
+    startDate: date,
+    endDate: addDays(date, DEFAULT_REPEAT_DAY_COUNT - 1),
+    weekStart,
+    region,
+  };
+}
+
+/**
+ * One rule for each member. Turns share an anchor, so each series can be edited separately.
+ * @param {'occurrence' | 'week' | null} turnUnit Null gives every member every date.
+ */
+export function listMemberRules(rule, memberIds, turnUnit) {
+  const takesTurns = turnUnit != null && memberIds.length > 1;
+  return memberIds.map((memberId, index) => {
+    if (!takesTurns) return { memberId, rule };
+    return {
+      memberId,
+      rule: { ...rule, turn: { unit: turnUnit, index, count: memberIds.length } },
+    };
+  });
+}
+
+/**
+ * @returns {null | { schedules: { memberId: string, dates: string[] }[], planCount: number,
+ *   lastDate: string, isCapped: boolean, isOutsideHolidayTable: boolean }} Null unless the draft
+ *   repeats and is valid.
+ */
+export function previewRepeat({ repeat, memberIds, turnUnit }) {
+  const { success, output: rule } = v.safeParse(repeatingRuleSchema, repeat);
+  if (!success || memberIds.length === 0) return null;
+
+  const expansions = listMemberRules(rule, memberIds, turnUnit).map((memberRule) => ({
+    memberId: memberRule.memberId,
+    dates: repeatDates(memberRule.rule, LIMITS.occurrenceCount + 1),
+  }));
+  const schedules = expansions.map(({ memberId, dates }) => ({
+    memberId,
+    dates: dates.slice(0, LIMITS.occurrenceCount),
+  }));
+  const allDates = schedules.flatMap(({ dates }) => dates).sort();
+  const usesHolidays = rule.kind === 'schoolDays' && rule.region != null;
+  return {
+    schedules,
+    planCount: allDates.length,
+    lastDate: allDates.at(-1),
+    isCapped: expansions.some(({ dates }) => dates.length > LIMITS.occurrenceCount),
+    isOutsideHolidayTable:
+      usesHolidays && !allDates.every((date) => isHolidayYearKnown(date, rule.region)),
+  };
+}

@@ -1,0 +1,25 @@
+// Array and Map helpers. Node 20 and Hermes lack Map.groupBy.
+
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export const indexBy = (items, getKey) =>
+  new Map(Array.from(items, (item) => [getKey(item), item]));
+
+export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
+
+/** Caches a result for as long as its immutable argument is alive. */
+export function memoizeByIdentity(compute) {
+  const results = new WeakMap();
+  return (source) => {
+    if (!results.has(source)) results.set(source, compute(source));
+    return results.get(source);
+  };
+}
