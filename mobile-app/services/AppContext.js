@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+
+/** The app's one context: `{ services, stores }`. Its value never changes after start-up. */
+export const AppContext = createContext(null);
+
+/** @returns {import('./interfaces.js').Services} */
+export const useServices = () => useContext(AppContext).services;
+
+/** The result of store/openStores.js. */
+export const useStores = () => useContext(AppContext).stores;

@@ -1,0 +1,27 @@
+// What an entry point hands to <App>. Features know these interfaces and no implementation.
+
+/**
+ * @typedef {object} KeyValueStorage The subset of AsyncStorage 3 that the app uses.
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(keys: string[]) => Promise<Record<string, string | null>>} getMany
+ * @property {() => Promise<string[]>} getAllKeys
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(entries: Record<string, string>) => Promise<void>} setMany Atomic.
+ * @property {(keys: string[]) => Promise<void>} removeMany
+ */
+
+/**
+ * @callback AcquireStorageLock Resolves once this instance of the app is the storage's only writer.
+ * @param {() => void} onBlocked Called if another instance has to close first.
+ * @returns {Promise<void>}
+ */
+
+/**
+ * @typedef {object} Services
+ * @property {AcquireStorageLock} acquireStorageLock
+ * @property {() => string} createId Returns a random UUID.
+ * @property {() => Date} getCurrentTime
+ * @property {KeyValueStorage} storage
+ */
+
+export {};
