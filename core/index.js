@@ -38,6 +38,7 @@ export * from './snapshot/shard.js';
 export * from './snapshot/writeSnapshot.js';
 export * from './specialPlans/specialPlanActions.js';
 export * from './specialPlans/specialPlanQueries.js';
+export * from './sync/protocolLimits.js';
 export * from './tags/tagActions.js';
 export * from './tags/tagTree.js';
 export * from './tiers/tiers.js';
