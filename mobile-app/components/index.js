@@ -4,6 +4,7 @@ export { default as Chip } from './controls/Chip';
 export { default as ChipGroup } from './controls/ChipGroup';
 export { default as IconButton } from './controls/IconButton';
 export { default as SegmentedControl } from './controls/SegmentedControl';
+export { SwipeContext } from './controls/SwipeContext';
 export { toggleValue } from './controls/toggleValue';
 export { default as Touchable } from './controls/Touchable';
 export { default as Avatar } from './display/Avatar';

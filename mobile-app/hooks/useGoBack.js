@@ -1,14 +1,11 @@
-import { useLinkBuilder, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
-const HOME_PATH = '/week';
-
-/** Returns a function that goes back, or to the week board if a link opened the first screen. */
+/** Returns a function that goes back or, without history, to the navigator's first screen. */
 export function useGoBack() {
   const navigation = useNavigation();
-  const { buildAction } = useLinkBuilder();
 
   return function goBack() {
     if (navigation.canGoBack()) navigation.goBack();
-    else navigation.dispatch(buildAction(HOME_PATH));
+    else navigation.reset({ routes: [{ name: navigation.getState().routeNames[0] }] });
   };
 }

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../constants';
 import { useTheme } from './useTheme';
 
-const COMPACT_MAX_WIDTH = 340;
+const COMPACT_MAX_WIDTH = 330;
 
 /**
  * Describes the window. `textScale` combines the app's and the system's font scale, `isCompact`

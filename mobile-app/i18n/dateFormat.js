@@ -1,5 +1,6 @@
 // Formats dates with date-fns, because Intl's output differs between Hermes and browsers.
 
+import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -44,14 +45,16 @@ export function createDateFormat(language) {
     return applyPattern(value, DATE_PATTERNS[style][language]);
   }
 
-  /** "4 – 10 January" within one month, otherwise "28 Dec – 3 Jan". */
+  /** "4 – 10 January" within one month, otherwise "28 Dec – 3 Jan", with years from 12 months. */
   function formatDateRange(startDate, endDate) {
     if (startDate === endDate) return formatDate(startDate, 'dayMonth');
     if (isSameMonth(parseISO(startDate), parseISO(endDate))) {
       const { start, end } = SAME_MONTH_RANGE_PATTERNS[language];
       return `${applyPattern(startDate, start)} – ${applyPattern(endDate, end)}`;
     }
-    return `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
+    const yearCount = differenceInYears(parseISO(endDate), parseISO(startDate));
+    const style = yearCount > 0 ? 'dayMonthYear' : 'dayMonth';
+    return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
   }
 
   /** Formats an 'HH:mm' value or a timestamp on the 24-hour clock. */

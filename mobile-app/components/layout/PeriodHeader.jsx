@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../constants';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
@@ -36,11 +37,12 @@ export default function PeriodHeader({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
 
   const titles = (
     <>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.title}>
           {title}
         </AppText>
         {TitleIcon && <TitleIcon size={SIZES.icon} color={colors.textMuted} />}

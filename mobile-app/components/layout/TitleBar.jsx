@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useLayout } from '../../hooks/useLayout';
 import IconButton from '../controls/IconButton';
 import AppText from '../text/AppText';
 
@@ -49,6 +50,8 @@ export default function TitleBar({
   trailing,
   isLarge = false,
 }) {
+  const { isCompact } = useLayout();
+
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -57,7 +60,7 @@ export default function TitleBar({
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant={isLarge ? 'title' : 'heading'}
+          variant={isLarge && !isCompact ? 'title' : 'heading'}
           isCentered={!isLarge}
           numberOfLines={2}
         >

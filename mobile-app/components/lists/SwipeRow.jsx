@@ -1,10 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RADII, SIZES } from '../../constants';
 import { useTheme } from '../../hooks/useTheme';
+import { SwipeContext } from '../controls/SwipeContext';
 import { playHaptic } from '../feedback/haptics';
 
 const PANEL_WIDTH = 80;
@@ -33,7 +34,11 @@ const renderDeletePanel = () => <ActionPanel icon={Trash} tone="danger" />;
 export default function SwipeRow({ onEdit, onDelete, style, children }) {
   const { colors } = useTheme();
   const swipeableRef = useRef(null);
-  const [isSwiping, setIsSwiping] = useState(false);
+  const isSwipingRef = useRef(false);
+
+  function setIsSwiping(isSwiping) {
+    isSwipingRef.current = isSwiping;
+  }
 
   function handleOpen(direction) {
     playHaptic('light');
@@ -55,8 +60,7 @@ export default function SwipeRow({ onEdit, onDelete, style, children }) {
       containerStyle={style}
       childrenContainerStyle={{ backgroundColor: colors.card }}
     >
-      {/* In a browser, releasing the mouse after a swipe would also click the row. */}
-      <View inert={isSwiping}>{children}</View>
+      <SwipeContext value={isSwipingRef}>{children}</SwipeContext>
     </Swipeable>
   );
 }

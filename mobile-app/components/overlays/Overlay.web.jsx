@@ -1,43 +1,75 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
 
-const activeOverlays = [];
+const DIALOG_CSS = { position: 'fixed', inset: 0, zIndex: 1000, display: 'flex', outline: 0 };
 
-function updateBackgroundVisibility() {
-  const topOverlay = activeOverlays.at(-1);
+const activeDialogs = [];
+
+/** Hides every layer but the top dialog from the keyboard and from assistive technology. */
+function updateBackgroundLayers() {
+  const topDialog = activeDialogs.at(-1);
   for (const layer of document.querySelectorAll('body > div:not([aria-live])')) {
-    if (topOverlay && !layer.contains(topOverlay)) layer.setAttribute('aria-hidden', 'true');
-    else layer.removeAttribute('aria-hidden');
+    const isCovered = topDialog !== undefined && !layer.contains(topDialog);
+    layer.inert = isCovered;
+    layer.ariaHidden = isCovered ? 'true' : null;
   }
 }
 
-function registerOverlay(element) {
-  activeOverlays.push(element);
-  updateBackgroundVisibility();
-  return () => {
-    activeOverlays.splice(activeOverlays.indexOf(element), 1);
-    updateBackgroundVisibility();
-  };
-}
-
 /**
- * The browser's Overlay. Modal supplies the dialog role, the focus trap and the Escape key.
+ * The browser's Overlay. It does not use Modal, which keeps trapping focus during the closing
+ * animation and then takes focus from a field that the user has moved to.
  *
  * @param {object} props
  * @param {string} props.label The accessible name of the dialog.
  * @param {boolean} props.isActive False during the closing animation.
- * @param {() => void} props.onRequestClose
+ * @param {() => void} props.onRequestClose Called by the Escape key.
  */
 export default function Overlay({ label, isActive, onRequestClose, children }) {
-  return (
-    <Modal transparent aria-label={label} aria-hidden={!isActive} onRequestClose={onRequestClose}>
-      {isActive && <div ref={registerOverlay} />}
-      <View inert={!isActive} style={styles.content}>
+  const dialogRef = useRef(null);
+  // Read during the first render, because a child with autoFocus takes focus before effects run.
+  const [initiallyFocusedElement] = useState(() => document.activeElement);
+
+  const handleKeyDown = useEffectEvent((event) => {
+    if (event.key !== 'Escape' || event.isComposing) return;
+    if (activeDialogs.at(-1) === dialogRef.current) onRequestClose();
+  });
+
+  useLayoutEffect(() => {
+    if (!isActive) return undefined;
+    const dialog = dialogRef.current;
+    const hasFocus = dialog.contains(document.activeElement);
+    const opener = hasFocus ? initiallyFocusedElement : document.activeElement;
+    const keyListener = (event) => handleKeyDown(event);
+
+    activeDialogs.push(dialog);
+    if (!hasFocus) dialog.focus();
+    updateBackgroundLayers();
+    // The capture phase is needed because TextInput stops the propagation of key events.
+    document.addEventListener('keydown', keyListener, { capture: true });
+
+    return () => {
+      document.removeEventListener('keydown', keyListener, { capture: true });
+      activeDialogs.splice(activeDialogs.indexOf(dialog), 1);
+      updateBackgroundLayers();
+      opener.focus({ preventScroll: true });
+    };
+  }, [isActive, initiallyFocusedElement]);
+
+  return createPortal(
+    <div>
+      <div
+        ref={dialogRef}
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        aria-hidden={!isActive}
+        inert={!isActive}
+        tabIndex={-1}
+        style={DIALOG_CSS}
+      >
         {children}
-      </View>
-    </Modal>
+      </div>
+    </div>,
+    document.body,
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '../../constants';
@@ -15,6 +15,8 @@ const CLOSED_INDEX = -1;
 const OPEN_INDEX = 0;
 const OPEN_ANIMATION = { duration: DURATIONS_MS.sheetOpen, easing: Easing.out(Easing.cubic) };
 const CLOSE_ANIMATION = { duration: DURATIONS_MS.sheetClose, easing: Easing.out(Easing.quad) };
+// A browser scrolls an `overflow: hidden` container to reveal a field that gets focus mid-animation.
+const CONTAINER_OVERFLOW = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } });
 
 // The library's own handle and background have untranslated accessible names.
 function SheetHandle() {
@@ -79,6 +81,7 @@ export default function SheetPanel({
         onAccessibilityEscape={requestClose}
         style={[styles.fill, !isOpen && styles.closing]}
       >
+        <Scrim animatedIndex={animatedIndex} onPress={requestClose} />
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -88,7 +91,7 @@ export default function SheetPanel({
           animationConfigs={OPEN_ANIMATION}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          containerStyle={[styles.container, { marginHorizontal: sideMargin }]}
+          containerStyle={{ marginHorizontal: sideMargin, ...CONTAINER_OVERFLOW }}
           enablePanDownToClose={!isLocked}
           enableContentPanningGesture={isContentDraggable}
           keyboardBlurBehavior="restore"
@@ -110,12 +113,7 @@ export default function SheetPanel({
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-        <Scrim animatedIndex={animatedIndex} onPress={requestClose} />
-        {isOpen && (
-          <View style={[StyleSheet.absoluteFill, styles.toastLayer]}>
-            <ToastHost />
-          </View>
-        )}
+        {isOpen && <ToastHost />}
       </GestureHandlerRootView>
     </Overlay>
   );
@@ -124,9 +122,6 @@ export default function SheetPanel({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   closing: { pointerEvents: 'none' },
-  // The sheet precedes the scrim in the tree, so that it gets the initial focus.
-  container: { zIndex: 1 },
-  toastLayer: { zIndex: 2, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { formatPoints } from '../../i18n';
 import AppText from './AppText';
 import CountUpText from './CountUpText';
@@ -17,7 +18,8 @@ export default function Points({ value, isAnimated = false, ...otherProps }) {
   const textProps = {
     variant: 'bodyStrong',
     tone: 'primary',
-    role: 'img',
+    // Browsers ignore aria-label on text without a role.
+    role: Platform.select({ web: 'img' }),
     'aria-label': t('common.points', { count: value }),
     ...otherProps,
   };
