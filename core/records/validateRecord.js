@@ -1,7 +1,9 @@
 // Validation of records that come from outside: a sync request or a backup file.
 import * as v from 'valibot';
 import { MAX_DATE, MIN_DATE } from '../dates/localDate.js';
+import { MAX_SYNC_RECORD_BYTES } from '../sync/protocolLimits.js';
 import { LIMITS, isStorableText } from './fields.js';
+import { buildRecordSet, flattenRecordSet } from './recordSet.js';
 import { RECORD_SCHEMAS } from './schemas.js';
 
 export const MAX_RECORD_DEPTH = 8;
@@ -44,16 +46,41 @@ function findUnstorableValue(value, depth) {
   return undefined;
 }
 
+function findSizeViolation(record) {
+  const json = JSON.stringify(record);
+  // A UTF-16 code unit takes at most 3 bytes, so only a long record has to be encoded.
+  const isTooLarge =
+    json.length * 3 > MAX_SYNC_RECORD_BYTES &&
+    new TextEncoder().encode(json).length > MAX_SYNC_RECORD_BYTES;
+  return isTooLarge ? `is larger than ${MAX_SYNC_RECORD_BYTES} bytes` : undefined;
+}
+
 /**
- * @param {string} collection One of COLLECTIONS.
+ * @param {string} collection
  * @returns {{ record: object } | { reason: string }} The record with its defaults, or the fault.
  */
 export function validateRecord(collection, input) {
+  if (!Object.hasOwn(RECORD_SCHEMAS, collection)) return { reason: 'collection: is unknown' };
   const result = v.safeParse(RECORD_SCHEMAS[collection], input, { abortEarly: true });
   if (!result.success) {
     const [issue] = result.issues;
     return { reason: `${v.getDotPath(issue) ?? 'record'}: ${describeIssue(issue)}` };
   }
-  const reason = findUnstorableValue(result.output, 1);
+  const reason = findUnstorableValue(result.output, 1) ?? findSizeViolation(result.output);
   return reason ? { reason: `record: ${reason}` } : { record: result.output };
+}
+
+/**
+ * @param {Record<string, unknown[]>} inputs By collection name.
+ * @returns {{ records: import('./recordSet.js').RecordSet, rejected: { id: string | null, reason: string }[] }}
+ */
+export function validateRecordSet(inputs) {
+  const validEntries = [];
+  const rejected = [];
+  for (const { collection, record: input } of flattenRecordSet(inputs)) {
+    const { record, reason } = validateRecord(collection, input);
+    if (record) validEntries.push({ collection, record });
+    else rejected.push({ id: typeof input?.id === 'string' ? input.id : null, reason });
+  }
+  return { records: buildRecordSet(validEntries), rejected };
 }

@@ -1,0 +1,2 @@
+export { authModule } from './authModule.js';
+export { addSessionLookup, requireSession } from './sessionHooks.js';

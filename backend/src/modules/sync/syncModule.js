@@ -1,0 +1,16 @@
+import { MAX_SYNC_REQUEST_BYTES } from '@plumjar/core';
+import { requireSession } from '../auth/index.js';
+import { parseSyncRequest, serializeSyncReply } from './syncMessages.js';
+import { syncAccount } from './syncService.js';
+
+export async function syncModule(server, { database }) {
+  const routeOptions = { preParsing: requireSession, bodyLimit: MAX_SYNC_REQUEST_BYTES };
+
+  server.post('/sync', routeOptions, async (request, reply) => {
+    // Parsing waits for a connection, so the pool's size bounds the batches held in memory.
+    const result = await database.withConnection((connection) =>
+      syncAccount(connection, request.session.accountId, parseSyncRequest(request.body)),
+    );
+    return reply.type('application/json').send(serializeSyncReply(result));
+  });
+}

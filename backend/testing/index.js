@@ -1,0 +1,4 @@
+export { createScratchDatabase } from './scratchDatabase.js';
+export { TestClient, sendRequest, signInClient } from './testClient.js';
+export { startTestServer } from './testServer.js';
+export { startTokenIssuer } from './tokenIssuer.js';
