@@ -1,4 +1,6 @@
+export * from './sampleRecords.js';
 export { createScratchDatabase } from './scratchDatabase.js';
+export { startServerProcess } from './serverProcess.js';
 export { TestClient, sendRequest, signInClient } from './testClient.js';
 export { startTestServer } from './testServer.js';
 export { startTokenIssuer } from './tokenIssuer.js';
