@@ -50,8 +50,9 @@ function replacesStored({ collection, record }, storedEntry) {
   return collection !== 'ledgerEntries' && record.updatedAt > storedEntry.record.updatedAt;
 }
 
-function createCorrections(mergedEntries, accepted, context) {
-  const subjectIds = collectSubjectIds(accepted);
+/** Covers unchanged records too: sending a subject again is how a device has it checked again. */
+function createCorrections(mergedEntries, incoming, context) {
+  const subjectIds = collectSubjectIds(incoming);
   const relatedEntries = mergedEntries.filter(
     ({ collection, record }) =>
       collection === 'members' || subjectIds.has(getSubjectId(collection, record)),
@@ -95,6 +96,6 @@ export function mergeRecords(stored, incoming, context) {
   }
 
   const accepted = buildRecordSet(acceptedById.values());
-  const corrections = createCorrections([...entriesById.values()], accepted, context);
+  const corrections = createCorrections([...entriesById.values()], incoming, context);
   return { accepted, corrections, rejected };
 }

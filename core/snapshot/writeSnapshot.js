@@ -7,17 +7,20 @@ import { summarizeShard } from './shardSummary.js';
 
 /**
  * Replaces each named shard with `updateShard(shard, shardKey)` and derives its summary again.
- * @returns {import('./readSnapshot.js').Snapshot}
+ * @returns {import('./readSnapshot.js').Snapshot} `snapshot` itself when no shard has changed.
  */
 export function updateShards(snapshot, shardKeys, updateShard) {
+  const shards = getShards(snapshot, shardKeys);
+  const changedShards = shardKeys
+    .map((shardKey, index) => [shardKey, updateShard(shards[index], shardKey)])
+    .filter(([, shard], index) => shard !== shards[index]);
+  if (changedShards.length === 0) return snapshot;
+
   const next = { summaries: { ...snapshot.summaries }, shards: { ...snapshot.shards } };
-  getShards(snapshot, shardKeys).forEach((shard, index) => {
-    const shardKey = shardKeys[index];
-    const nextShard = updateShard(shard, shardKey);
-    if (nextShard === shard) return;
-    next.shards[shardKey] = nextShard;
-    next.summaries[shardKey] = summarizeShard(nextShard);
-  });
+  for (const [shardKey, shard] of changedShards) {
+    next.shards[shardKey] = shard;
+    next.summaries[shardKey] = summarizeShard(shard);
+  }
   return next;
 }
 

@@ -149,5 +149,10 @@ export function createShardStorage(storage, namespace = 'records') {
     }
   }
 
-  return { readIndex, readShards, commit };
+  /** Removes the whole data set. */
+  async function removeAll() {
+    await storage.removeMany([...(await listStoredPartKeys()), indexKey]);
+  }
+
+  return { readIndex, readShards, commit, removeAll };
 }
