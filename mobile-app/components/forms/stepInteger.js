@@ -1,3 +1,5 @@
+import { parseTypedInteger } from '@plumjar/core';
+
 /**
  * Adds `step` to the number in `text` and clamps the result. Text that is not a number counts as 0.
  *
@@ -6,7 +8,6 @@
  * @returns {string}
  */
 export function stepInteger(text, { step, min, max }) {
-  const asciiText = text.normalize('NFKC').replace('\u2212', '-');
-  const currentValue = Math.trunc(Number(asciiText)) || 0;
+  const currentValue = parseTypedInteger(text) || 0;
   return String(Math.min(Math.max(currentValue + step, min), max));
 }
