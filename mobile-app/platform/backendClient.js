@@ -25,7 +25,8 @@ function parseRetryAfter(header) {
 
 /** The axios error is not kept as the cause, because it holds the token and the records. */
 function toBackendError({ response, message }) {
-  if (!response?.status) return new BackendError('network', { detail: message });
+  const hasErrorStatus = response?.status >= 400;
+  if (!hasErrorStatus) return new BackendError('network', { detail: message });
   const defaultCode = response.status >= 500 ? 'unavailable' : 'badRequest';
   return new BackendError(ERROR_CODES_BY_STATUS[response.status] ?? defaultCode, {
     detail: response.data?.message ?? message,

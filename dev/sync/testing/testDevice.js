@@ -30,6 +30,7 @@ export class TestDevice {
   secureStore = createMemorySecureStore();
   deviceStatus = createStore(() => ({ isOnline: true, isForeground: true }));
   interceptSync = deliverRequest;
+  randomFraction = 0;
   /** @type {{ token: string, cursor: string | null, changes: object, time: number }[]} */
   requests = [];
 
@@ -54,7 +55,7 @@ export class TestDevice {
       batchLimits,
       timers: clock,
       getCurrentTime: () => new Date(clock.time),
-      getRandomFraction: () => this.randomFraction ?? 0,
+      getRandomFraction: () => this.randomFraction,
     });
     await this.engine.start();
     await flushPromises();
@@ -181,11 +182,11 @@ export async function assertDevicesAgree(firstDevice, ...otherDevices) {
 }
 
 /** A phone and a tablet on one account. Both hold Lee and a pending 5-point plan. */
-export async function createSyncedFamily(backend, subject) {
+export async function createSyncedFamily(backend) {
   const phone = await launchDevice(backend, 'phone');
   const tablet = await launchDevice(backend, 'tablet');
-  await phone.signIn(subject);
-  await tablet.signIn(subject);
+  await phone.signIn();
+  await tablet.signIn();
   const lee = await phone.addMember('Lee');
   const plan = await phone.addPlan(lee);
   await syncDevices(phone, tablet);

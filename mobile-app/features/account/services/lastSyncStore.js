@@ -9,8 +9,13 @@ const truncateToMinute = (timestamp) => timestamp.slice(0, 'YYYY-MM-DDTHH:mm'.le
 export function createLastSyncStore(storage) {
   let lastSync = { accountId: null, syncedAt: null };
 
+  /** Never rejects, since sync works without the time. */
   async function loadSyncTime() {
-    lastSync = JSON.parse(await storage.getItem(LAST_SYNC_KEY)) ?? lastSync;
+    try {
+      lastSync = JSON.parse(await storage.getItem(LAST_SYNC_KEY)) ?? lastSync;
+    } catch (error) {
+      console.warn(`Failed to read ${LAST_SYNC_KEY} from storage`, error);
+    }
   }
 
   /** Screens show minutes, so a second sync within a minute is neither written nor published. */

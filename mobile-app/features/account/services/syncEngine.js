@@ -181,7 +181,7 @@ export function createSyncEngine(options) {
     publishAndSync();
   }
 
-  /** "Use cloud data". The replaced records become the copy of replacedCopy.js, in place of any other. */
+  /** "Use cloud data". Saves the replaced records (see replacedCopy.js) over any earlier copy. */
   async function replaceLocalData() {
     await requireSessionSync().linker.replaceLocalData();
     publishAndSync();
