@@ -11,7 +11,10 @@ import { createSyncEngine } from '@plumjar/mobile-app/features/account/services/
 import { BackendError } from '@plumjar/mobile-app/services/backend.js';
 import { openFamilyStore } from '@plumjar/mobile-app/store/familyStore.js';
 import { createMemoryStorage } from '@plumjar/mobile-app/testing/memoryStorage.js';
-import { createStore } from 'zustand/vanilla';
+import {
+  createMemorySecureStore,
+  createTestDeviceStatus,
+} from '@plumjar/mobile-app/testing/syncServices.js';
 import { ManualClock, flushPromises } from './manualClock.js';
 
 // Values for `interceptSync`. Each takes the function that delivers the request to the backend.
@@ -19,16 +22,11 @@ export const deliverRequest = (sendRequest) => sendRequest();
 export const loseRequest = () => Promise.reject(new BackendError('network'));
 export const loseReply = (sendRequest) => sendRequest().then(loseRequest);
 
-function createMemorySecureStore() {
-  const { values, getItem, setItem, removeMany } = createMemoryStorage();
-  return { values, getItem, setItem, removeItem: (key) => removeMany([key]) };
-}
-
 export class TestDevice {
   clock = new ManualClock();
   storage = createMemoryStorage();
   secureStore = createMemorySecureStore();
-  deviceStatus = createStore(() => ({ isOnline: true, isForeground: true }));
+  deviceStatus = createTestDeviceStatus();
   interceptSync = deliverRequest;
   randomFraction = 0;
   /** @type {{ token: string, cursor: string | null, changes: object, time: number }[]} */
