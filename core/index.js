@@ -18,6 +18,7 @@ export * from './plans/planActions.js';
 export * from './plans/planDraft.js';
 export * from './plans/planQueries.js';
 export * from './plans/planTally.js';
+export * from './plans/planToggle.js';
 export * from './plans/planView.js';
 export * from './plans/seriesQueries.js';
 export * from './plans/statusActions.js';

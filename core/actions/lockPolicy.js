@@ -1,12 +1,12 @@
 // What a child may do while the parent lock is engaged. Any action not listed needs the PIN.
 import { redeemGift } from '../gifts/redemptionActions.js';
 import { requirePlanView } from '../plans/planQueries.js';
+import { isChildToggleable } from '../plans/planToggle.js';
 import { completePlan, reopenPlan } from '../plans/statusActions.js';
 import { setGoalItemDone } from '../specialPlans/specialPlanActions.js';
 
 function canChildTogglePlan(snapshot, { planRef }, { today }) {
-  const { plan, status } = requirePlanView(snapshot, planRef);
-  return plan.date === today && status !== 'notDone';
+  return isChildToggleable(requirePlanView(snapshot, planRef), today);
 }
 
 const CHILD_ACTION_CONDITIONS = new Map([

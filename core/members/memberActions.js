@@ -27,7 +27,7 @@ export const memberDraftSchema = v.object({
 const requireMember = (snapshot, memberId) => requireRecord(snapshot, 'members', { id: memberId });
 
 function resolveMemberDraft(snapshot, member, draft, context) {
-  const { emoji, newImage, ...fields } = parseDraft(memberDraftSchema, draft);
+  const { emoji, color, newImage, ...fields } = parseDraft(memberDraftSchema, draft);
   const usesImage = fields.avatarType === 'image';
   if (usesImage && newImage) assertFeatureAvailable(context, 'imageAvatars');
 
@@ -40,8 +40,8 @@ function resolveMemberDraft(snapshot, member, draft, context) {
     },
     context,
   );
-  const avatarValue = { emoji, color: fields.color, image: imageId }[fields.avatarType];
-  const avatar = avatarValue ? { avatarValue } : { avatarType: 'color', avatarValue: fields.color };
+  const avatarValue = { emoji, color, image: imageId }[fields.avatarType];
+  const avatar = avatarValue ? { avatarValue } : { avatarType: 'color', avatarValue: color };
   return { fields: { ...fields, ...avatar }, images };
 }
 

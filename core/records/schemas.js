@@ -115,7 +115,6 @@ export const RECORD_SCHEMAS = {
     name: createRequiredTextField(LIMITS.memberName),
     avatarType: v.picklist(AVATAR_TYPES),
     avatarValue: createTextField(64),
-    color: v.nullish(colorField),
     order: orderField,
     archived: flagField,
     usesPictureTiles: v.nullish(v.boolean()),

@@ -1,7 +1,16 @@
+export { reportSaveFailure } from './reportSaveFailure';
+export { useActiveMember } from './useActiveMember';
+export { useIsLocked, useIsPlus, useToday } from './useAppStatus';
 export { useBusyHandler } from './useBusyHandler';
 export { useDateFormat } from './useDateFormat';
 export { useDiscardGuard } from './useDiscardGuard';
+export { showRefusal, useDispatchAction } from './useDispatchAction';
 export { useEditorForm } from './useEditorForm';
+export { useFamilyQuery } from './useFamilyQuery';
+export { useFeatureGate } from './useFeatureGate';
+export { useFirstResult } from './useFirstResult';
 export { useGoBack } from './useGoBack';
 export { useLayout } from './useLayout';
+export { useOpenMainScreen } from './useOpenMainScreen';
+export { useSetting, useUpdateSettings } from './useSettings';
 export { useTheme } from './useTheme';

@@ -1,9 +1,7 @@
-import { useContext } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DURATIONS_MS, SIZES } from '../../constants';
 import { playHaptic } from '../feedback/haptics';
-import { SwipeContext } from './SwipeContext';
 
 // react-native-web handles the Space key only for the button role.
 const SPACE_KEY_ROLES = new Set(['checkbox', 'radio', 'switch', 'tab']);
@@ -26,11 +24,9 @@ export default function Touchable({
   style,
   ...pressableProps
 }) {
-  const isSwipingRef = useContext(SwipeContext);
   const pressedStyle = useReducedMotion() ? styles.dimmed : styles.scaled;
 
   function handlePress() {
-    if (isSwipingRef.current) return;
     if (haptic) playHaptic(haptic);
     onPress?.();
   }

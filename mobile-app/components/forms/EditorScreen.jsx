@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../hooks/useTheme';
 import Button from '../controls/Button';
 import { useBusyHandler } from '../../hooks/useBusyHandler';
+import KeyboardSafeView from '../layout/KeyboardSafeView';
 import Screen from '../layout/Screen';
 import TitleBar from '../layout/TitleBar';
 
@@ -28,18 +26,10 @@ export default function EditorScreen({
   children,
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const [handleSave, isSaving] = useBusyHandler(onSave);
 
   return (
-    <KeyboardAvoidingView
-      // An edge-to-edge Android window does not resize for the keyboard, so it needs padding too.
-      behavior="padding"
-      // The keyboard covers the bottom inset that the footer reserves.
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.fill, { backgroundColor: colors.page }]}
-    >
+    <KeyboardSafeView>
       <Screen
         scrollRef={scrollRef}
         header={
@@ -56,10 +46,6 @@ export default function EditorScreen({
       >
         {children}
       </Screen>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RADII, SIZES } from '../../constants';
 import { useTheme } from '../../hooks/useTheme';
-import { SwipeContext } from '../controls/SwipeContext';
+import SwipeArea from '../controls/SwipeArea';
 import { playHaptic } from '../feedback/haptics';
 
 const PANEL_WIDTH = 80;
@@ -34,11 +34,6 @@ const renderDeletePanel = () => <ActionPanel icon={Trash} tone="danger" />;
 export default function SwipeRow({ onEdit, onDelete, style, children }) {
   const { colors } = useTheme();
   const swipeableRef = useRef(null);
-  const isSwipingRef = useRef(false);
-
-  function setIsSwiping(isSwiping) {
-    isSwipingRef.current = isSwiping;
-  }
 
   function handleOpen(direction) {
     playHaptic('light');
@@ -54,13 +49,11 @@ export default function SwipeRow({ onEdit, onDelete, style, children }) {
       overshootRight={false}
       renderLeftActions={onEdit ? renderEditPanel : undefined}
       renderRightActions={onDelete ? renderDeletePanel : undefined}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleOpen}
-      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={style}
       childrenContainerStyle={{ backgroundColor: colors.card }}
     >
-      <SwipeContext value={isSwipingRef}>{children}</SwipeContext>
+      <SwipeArea>{children}</SwipeArea>
     </Swipeable>
   );
 }

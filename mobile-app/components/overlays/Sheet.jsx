@@ -1,11 +1,12 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { DURATIONS_MS } from '../../constants';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import SheetPanel from './SheetPanel';
 
 /**
- * A modal bottom sheet that fits its content and scrolls. It covers every screen, so close it
- * before navigating or opening a system picker.
+ * A modal bottom sheet that fits its content and scrolls. It hides while its screen is not
+ * focused. On iOS it would cover a system picker, so close it before opening one.
  *
  * @param {object} props
  * @param {boolean} props.isOpen
@@ -17,7 +18,7 @@ import SheetPanel from './SheetPanel';
  * @param {boolean} [props.isContentDraggable] Set to false for content with its own drag gestures.
  */
 export default function Sheet(props) {
-  const { isOpen } = props;
+  const isOpen = useIsScreenFocused() && props.isOpen;
   // The closing animation shows the last open content, so owners can clear their state at once.
   const [lastOpenProps, setLastOpenProps] = useState(null);
   if (isOpen && lastOpenProps !== props) setLastOpenProps(props);

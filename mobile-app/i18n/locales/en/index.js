@@ -1,5 +1,12 @@
 export { default as colors } from './colors.json';
 export { default as common } from './common.json';
 export { default as components } from './components.json';
+export { default as members } from './members.json';
+export { default as plans } from './plans.json';
+export { default as refusals } from './refusals.json';
+export { default as routes } from './routes.json';
 export { default as schemes } from './schemes.json';
+export { default as shell } from './shell.json';
+export { default as tags } from './tags.json';
 export { default as validation } from './validation.json';
+export { default as week } from './week.json';

@@ -1,0 +1,7 @@
+import { useClockRefresh } from './useClockRefresh';
+
+/** Runs what follows the stores for as long as the app is open. It renders nothing. */
+export default function BackgroundTasks() {
+  useClockRefresh();
+  return null;
+}

@@ -1,0 +1,16 @@
+import { listMembers } from '@plumjar/core';
+import { useStore } from 'zustand';
+import { AppErrorBoundary } from '../../components';
+import { FirstRunScreen } from '../../features/members';
+import { useStores } from '../../services/AppContext';
+
+const selectHasMembers = ({ snapshot }) => listMembers(snapshot).length > 0;
+
+/** Enforces a route's conditions, however the route was reached. */
+export default function RouteGate({ route, children }) {
+  // Unlike useFamilyQuery, this also updates a hidden screen, which must never render memberless.
+  const hasMembers = useStore(useStores().familyStore, selectHasMembers);
+
+  if (route.needsMember && !hasMembers) return <FirstRunScreen />;
+  return <AppErrorBoundary>{children}</AppErrorBoundary>;
+}

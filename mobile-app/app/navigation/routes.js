@@ -1,0 +1,33 @@
+// Every screen, with its URL. A tab's or drawer link's label is the translation `routes.<name>`.
+import LayoutList from 'lucide-react-native/icons/layout-list';
+import Users from 'lucide-react-native/icons/users';
+import { MemberEditorScreen, MembersScreen } from '../../features/members';
+import { WeekScreen } from '../../features/week';
+
+/**
+ * @typedef {object} Route
+ * @property {string} path
+ * @property {React.ElementType} screen
+ * @property {React.ElementType} [icon]
+ * @property {boolean} [needsMember] Shows first run instead while the family has no member.
+ * @property {boolean} [isOpenToChildren] Any other route asks for the PIN while the app is locked.
+ * @property {'family' | 'manage'} [group] The drawer's section.
+ */
+
+const FOR_EVERYONE = { needsMember: true, isOpenToChildren: true };
+
+/** @type {Record<string, Route>} */
+export const TAB_ROUTES = {
+  Week: { path: 'week', screen: WeekScreen, icon: LayoutList, ...FOR_EVERYONE },
+};
+
+/** @type {Record<string, Route>} In the drawer's order. */
+export const DRAWER_ROUTES = {
+  Members: { path: 'members', screen: MembersScreen, icon: Users, group: 'manage' },
+};
+
+/** @type {Record<string, Route>} In alphabetical order. */
+export const STACK_ROUTES = {
+  EditMember: { path: 'members/:memberId', screen: MemberEditorScreen },
+  NewMember: { path: 'members/new', screen: MemberEditorScreen },
+};

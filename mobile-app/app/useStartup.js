@@ -1,0 +1,38 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { openStores } from '../store/openStores';
+import { NewerFormatError } from '../store/shardStorage';
+
+SplashScreen.preventAutoHideAsync();
+
+async function startApp(services, onBlocked) {
+  try {
+    await services.acquireStorageLock(onBlocked);
+    const stores = await openStores(services);
+    return { status: 'ready', appContext: { services, stores } };
+  } catch (error) {
+    console.warn('Failed to open storage', error);
+    return { status: error instanceof NewerFormatError ? 'newerFormat' : 'failed' };
+  }
+}
+
+/** Opens the stores. `status` is 'loading', 'blocked', 'newerFormat', 'failed' or 'ready'. */
+export function useStartup(services) {
+  const [startup, setStartup] = useState({ status: 'loading' });
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    const updateStartup = (nextStartup) => isCurrent && setStartup(nextStartup);
+    startApp(services, () => updateStartup({ status: 'blocked' })).then(updateStartup);
+    return () => {
+      isCurrent = false;
+    };
+  }, [services, attemptCount]);
+
+  useEffect(() => {
+    if (startup.status !== 'loading') SplashScreen.hide();
+  }, [startup.status]);
+
+  return { ...startup, retryStartup: () => setAttemptCount(attemptCount + 1) };
+}

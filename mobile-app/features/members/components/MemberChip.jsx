@@ -1,0 +1,49 @@
+import { getBalance } from '@plumjar/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Points, Touchable, getCurrentItemProps } from '../../../components';
+import { RADII, SPACING } from '../../../constants';
+import { useFamilyQuery, useTheme } from '../../../hooks';
+import MemberAvatar from './MemberAvatar';
+
+export default function MemberChip({ member, isActive, onPress, onLayout }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const balance = useFamilyQuery(getBalance, member.id);
+  const tone = isActive ? 'onPrimary' : 'default';
+
+  return (
+    <Touchable
+      aria-label={t('members.chip', { name: member.name, points: balance })}
+      {...getCurrentItemProps(isActive)}
+      haptic="selection"
+      onPress={onPress}
+      onLayout={onLayout}
+      style={[
+        styles.chip,
+        { backgroundColor: isActive ? colors.primary : colors.card, borderColor: colors.border },
+      ]}
+    >
+      <MemberAvatar member={member} size={36} />
+      <View aria-hidden>
+        <AppText variant="label" tone={tone} numberOfLines={1} style={styles.name}>
+          {member.name}
+        </AppText>
+        <Points value={balance} isAnimated variant="detail" tone={tone} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 5,
+    paddingRight: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+  },
+  name: { maxWidth: 104, fontWeight: '700' },
+});

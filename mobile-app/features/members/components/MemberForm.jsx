@@ -1,0 +1,68 @@
+import { archiveMember, createMember, deleteMember, updateMember } from '@plumjar/core';
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { Card, EditorScreen, ListRow, showToast } from '../../../components';
+import { useDiscardGuard, useDispatchAction, useUpdateSettings } from '../../../hooks';
+import { useMemberForm } from '../hooks/useMemberForm';
+import { confirmMemberDeletion } from '../services/confirmMemberDeletion';
+import MemberFields from './MemberFields';
+
+/** @param {{ member: object | null }} props Null adds a member. */
+export default function MemberForm({ member }) {
+  const { t } = useTranslation();
+  const dispatchAction = useDispatchAction();
+  const updateSettings = useUpdateSettings();
+  const { control, handleSubmit, formState } = useMemberForm(member);
+  const { leaveEditor } = useDiscardGuard(formState.isDirty);
+
+  async function handleCreate(draft) {
+    const changes = await dispatchAction(createMember, { draft });
+    if (!changes) return;
+    await updateSettings({ activeMemberId: changes.members[0].id });
+    leaveEditor();
+  }
+
+  async function handleUpdate(draft) {
+    if (await dispatchAction(updateMember, { memberId: member.id, draft })) leaveEditor();
+  }
+
+  async function handleArchive() {
+    if (!(await dispatchAction(archiveMember, { memberId: member.id }))) return;
+    showToast({ message: t('members.archivedToast', { name: member.name }) });
+    leaveEditor();
+  }
+
+  async function handleDelete() {
+    if (!(await confirmMemberDeletion(member))) return;
+    if (await dispatchAction(deleteMember, { memberId: member.id })) leaveEditor();
+  }
+
+  return (
+    <EditorScreen
+      title={member ? t('members.editTitle') : t('members.newTitle')}
+      onSave={handleSubmit(member ? handleUpdate : handleCreate)}
+    >
+      <MemberFields control={control} />
+      {member && (
+        <Card isList>
+          <ListRow
+            icon={Archive}
+            title={t('members.archive')}
+            subtitle={t('members.archiveHint')}
+            aria-label={t('members.archive')}
+            accessory={null}
+            onPress={handleArchive}
+          />
+          <ListRow
+            icon={Trash}
+            tone="danger"
+            title={t('common.delete')}
+            accessory={null}
+            onPress={handleDelete}
+          />
+        </Card>
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import { addDays, getWeekRange } from '@plumjar/core';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../../components';
+import { useActiveMember, useFeatureGate, useLayout, useSetting, useToday } from '../../../hooks';
+import { MemberBar } from '../../members';
+import DayRings from '../components/DayRings';
+import WeekCarousel from '../components/WeekCarousel';
+import WeekHeader from '../components/WeekHeader';
+import WeekPage from '../components/WeekPage';
+
+export default function WeekScreen({ navigation }) {
+  const { isTablet } = useLayout();
+  const [weekOffset, setWeekOffset] = useState(0);
+  const pageRef = useRef(null);
+  const memberId = useActiveMember().id;
+  const today = useToday();
+  const currentWeek = getWeekRange(today, useSetting('weekStart'));
+  const requestFeature = useFeatureGate();
+
+  const getFirstDate = (offset) => addDays(currentWeek.from, offset * 7);
+
+  useEffect(() => {
+    return navigation.addListener('tabPress', () => {
+      if (!navigation.isFocused()) return;
+      setWeekOffset(0);
+      pageRef.current?.scrollToDate(today);
+    });
+  }, [navigation, today]);
+
+  /** Returns false if the week needs Plus. */
+  function showWeek(offset) {
+    const isAvailable = requestFeature('weeks', offset);
+    if (isAvailable) setWeekOffset(offset);
+    return isAvailable;
+  }
+
+  function renderWeek(offset) {
+    const firstDate = getFirstDate(offset);
+    return (
+      <WeekPage
+        key={`${memberId} ${firstDate} ${today}`}
+        ref={offset === weekOffset ? pageRef : undefined}
+        memberId={memberId}
+        firstDate={firstDate}
+        initialDate={today}
+      />
+    );
+  }
+
+  const weekHeader = (
+    <WeekHeader weekOffset={weekOffset} firstDate={getFirstDate(weekOffset)} onChange={showWeek} />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      isPadded={false}
+      isWide
+      contentStyle={styles.content}
+      header={
+        isTablet ? (
+          <MemberBar trailing={weekHeader} />
+        ) : (
+          <>
+            <MemberBar />
+            {weekHeader}
+            <DayRings
+              memberId={memberId}
+              firstDate={getFirstDate(weekOffset)}
+              onDatePress={(date) => pageRef.current?.scrollToDate(date)}
+            />
+          </>
+        )
+      }
+    >
+      <WeekCarousel weekOffset={weekOffset} onChange={showWeek} renderWeek={renderWeek} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingTop: 0 },
+});
