@@ -1,0 +1,66 @@
+import { toInstant } from '@plumjar/core';
+import { TestFamily, expect, test } from './support/fixtures.js';
+
+function createFamilyWithPlan() {
+  const family = new TestFamily({ today: '2027-01-14' });
+  family.addPlan({ title: 'Piano', points: 5 });
+  return family;
+}
+
+async function swipeFrom(page, locator, distance, steps) {
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps });
+  await page.mouse.up();
+}
+
+test('the board opens on today', async ({ app }) => {
+  const family = createFamilyWithPlan();
+  const repeat = { kind: 'daily', startDate: '2027-01-11', endDate: '2027-01-17' };
+  ['Bed', 'Teeth', 'Table', 'Read'].forEach((title) => family.addPlans({ title, repeat }));
+  await app.open('/week', { family });
+  await expect(app.getText('Today · Thu 14')).toBeInViewport();
+  await expect(app.getText('Mon 11')).not.toBeInViewport();
+});
+
+test('finishing the day is celebrated', async ({ app }) => {
+  await app.open('/week', { family: createFamilyWithPlan() });
+  await app.getByRole('checkbox', 'Piano').click();
+  await expect(app.getText('All done for today. Brilliant!')).toBeVisible();
+});
+
+test('a change of points is announced', async ({ app, page }) => {
+  await app.open('/week', { family: createFamilyWithPlan() });
+  await app.getByRole('checkbox', 'Piano').press('Space');
+  await expect(page.locator('body > [aria-live]')).toHaveText('Lee now has 5 points.');
+});
+
+test('a swipe that starts on a circle moves one week and ticks nothing', async ({ app, page }) => {
+  await app.open('/week', { family: createFamilyWithPlan() });
+  await expect(app.getByRole('checkbox', 'Piano')).toBeInViewport();
+  await app.getByRole('checkbox', 'Piano').hover();
+  await swipeFrom(page, app.getByRole('checkbox', 'Piano'), 340, 6);
+  await expect(app.getByRole('heading', 'Last week')).toBeVisible();
+  await expect(app.getButton('Lee, 0 points')).toBeVisible();
+});
+
+test('after a night in the background, today and the free range have moved on', async ({
+  app,
+  page,
+}) => {
+  await app.open('/week', { family: new TestFamily(), time: toInstant('2027-01-10', '23:58') });
+  await expect(app.getText('Today · Sun 10')).toBeVisible();
+  await page.clock.setSystemTime(toInstant('2027-01-11', '07:00'));
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(app.getText('Today · Mon 11')).toBeVisible();
+  await app.pressButton('Next week');
+  await expect(app.getText('18 – 24 January')).toBeVisible();
+});
+
+test('today moves on at midnight while the app is open', async ({ app, page }) => {
+  await app.open('/week', { family: new TestFamily(), time: toInstant('2027-01-11', '23:50') });
+  await expect(app.getText('Today · Mon 11')).toBeVisible();
+  await page.clock.fastForward('11:00');
+  await expect(app.getText('Today · Tue 12')).toBeVisible();
+});
