@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@noble',
   '@shopify',
   'lucide',
+  'react-error-boundary',
   'standard-navigation',
   'uuid',
 ];
@@ -26,6 +27,10 @@ function createProject(platform) {
     testMatch: ['**/*.test.jsx'],
     testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
     setupFilesAfterEnv: ['<rootDir>/mobile-app/testing/jestSetup.js'],
+    // Metro resolves these two to their sources. Their CommonJS builds load every native module.
+    moduleNameMapper: {
+      '^(@gorhom/bottom-sheet|react-native-sortables)$': '<rootDir>/node_modules/$1/src',
+    },
     fakeTimers: { enableGlobally: true },
     transform: {
       '\\.[jt]sx?$': ['babel-jest', babelOptions],

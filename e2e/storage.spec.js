@@ -65,6 +65,7 @@ for (const keyPart of ['settings', 'index', 'family', 'month:']) {
     page,
   }) => {
     await openWithBalanceOf20(app);
+    app.expectedErrorPatterns.push(/Read failed/);
     await page.addInitScript(failFirstRead, keyPart);
     await page.reload();
     await expect(app.getButton('Try again')).toBeVisible();

@@ -6,6 +6,9 @@ const DEFAULT_TODAY = '2027-01-11';
 
 /** Drives the app in one page, by the accessible names that its users get. */
 export class AppDriver {
+  /** A console error fails the test unless it matches one of these patterns. */
+  expectedErrorPatterns = [];
+
   constructor(page, origin) {
     this.page = page;
     this.origin = origin;

@@ -19,7 +19,10 @@ export const test = baseTest.extend({
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-    await provideFixture(new AppDriver(page, origin));
-    expect(errors, 'errors in the browser console').toEqual([]);
+    const app = new AppDriver(page, origin);
+    await provideFixture(app);
+    const isUnexpected = (error) =>
+      !app.expectedErrorPatterns.some((pattern) => pattern.test(error));
+    expect(errors.filter(isUnexpected), 'errors in the browser console').toEqual([]);
   },
 });
