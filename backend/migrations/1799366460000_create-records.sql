@@ -23,7 +23,9 @@ CREATE TABLE records (
   body text NOT NULL,
   PRIMARY KEY (account_id, id)
 );
-CREATE INDEX records_by_sequence ON records (account_id, sequence);
+-- The predicate holds for every row. It hides this index from lookups by id, for which the planner
+-- would choose it, and scan the whole account, whenever the statistics lack that account.
+CREATE INDEX records_by_sequence ON records (account_id, sequence) WHERE sequence > 0;
 -- A subject's own record is found through the primary key.
 CREATE INDEX records_by_subject ON records (account_id, subject_id) WHERE subject_id <> id;
 CREATE INDEX member_records ON records (account_id) WHERE collection = 'members';

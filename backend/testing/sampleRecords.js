@@ -1,6 +1,6 @@
 // Records as a device sends them. `fields` override the defaults.
 import { randomUUID } from 'node:crypto';
-import { createRecord, getPlanStateId, reviseRecord } from '@plumjar/core';
+import { createRecord, getPlanStateId, reviseRecord, sumBy } from '@plumjar/core';
 
 const CONTEXT = { now: '2027-01-11T14:00:00.000Z', createId: randomUUID };
 
@@ -55,3 +55,16 @@ export function buildCompletion(plan, context = CONTEXT) {
     ledgerEntries: [createRecord({ memberId, homeMonth, ...entry }, context)],
   };
 }
+
+export function buildCompletedPlan(fields) {
+  const plan = buildPlan(fields);
+  return { plans: [plan], ...buildCompletion(plan) };
+}
+
+/** Sorted, and with any duplicates, so that two record sets can be compared. */
+export const listRecordIds = (recordSet) =>
+  Object.values(recordSet)
+    .flatMap((records) => records.map(({ id }) => id))
+    .sort();
+
+export const sumLedger = ({ ledgerEntries }) => sumBy(ledgerEntries, ({ delta }) => delta);

@@ -51,6 +51,11 @@ export class TestClient {
     while (replies.at(-1).hasMore) replies.push(await this.sync());
     return concatRecordSets(replies.map(({ changes }) => changes));
   }
+
+  /** Everything in the account, as a new device would pull it. */
+  fetchAllRecords() {
+    return new TestClient(this.serverUrl, this).pullAll();
+  }
 }
 
 export async function signInClient(serverUrl, issuer, subject) {

@@ -26,6 +26,13 @@ export async function startTestServer(options) {
     sendRequest: (method, path, requestOptions) => sendRequest(url, method, path, requestOptions),
     /** Resolves to a TestClient. The same subject gives the same account; none gives a new one. */
     signIn: (subject = randomUUID()) => signInClient(url, issuer, subject),
+    /** Resolves to `deviceCount` clients of one new account. */
+    signInDevices(deviceCount) {
+      const subject = randomUUID();
+      return Promise.all(
+        Array.from({ length: deviceCount }, () => signInClient(url, issuer, subject)),
+      );
+    },
     async close() {
       await server.close();
       await Promise.all([issuer.close(), database.drop()]);

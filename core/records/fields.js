@@ -26,7 +26,8 @@ export const LIMITS = {
 export const QUADRANTS = ['Q1', 'Q2', 'Q3', 'Q4'];
 export const DEFAULT_QUADRANT = 'Q4';
 
-const TIMESTAMP_PATTERN = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const TIMESTAMP_PATTERN =
+  /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
 const CANONICAL_TIMESTAMP_PATTERN = /\.\d{3}Z$/;
 // With the u flag, the surrogate range matches only unpaired halves. PostgreSQL stores neither.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
@@ -35,6 +36,13 @@ const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 export const encodeIssue = (code, params) => JSON.stringify({ code, ...params });
 
 export const isStorableText = (text) => !UNSTORABLE_CHARACTER.test(text);
+
+function isValidTimestamp(text) {
+  if (!TIMESTAMP_PATTERN.test(text)) return false;
+  // Date rolls a day that its month lacks over into the next month.
+  const day = Number(text.slice(8, 10));
+  return day <= 28 || new Date(text.slice(0, 10)).getUTCDate() === day;
+}
 
 /** Canonical timestamps compare as strings. */
 function normalizeTimestamp(timestamp) {
@@ -53,10 +61,7 @@ export const idField = v.pipe(v.string(), v.uuid(encodeIssue('invalidId')), v.to
 
 export const timestampField = v.pipe(
   v.string(),
-  v.check(
-    (text) => TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text)),
-    encodeIssue('invalidTimestamp'),
-  ),
+  v.check(isValidTimestamp, encodeIssue('invalidTimestamp')),
   v.transform(normalizeTimestamp),
 );
 

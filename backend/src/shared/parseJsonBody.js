@@ -1,13 +1,14 @@
+import { isUtf8 } from 'node:buffer';
 import * as v from 'valibot';
 import { HttpError } from './HttpError.js';
 
 export const MAX_BODY_DEPTH = 32;
 
-const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
-
 function parseJson(buffer) {
+  if (!buffer) throw new HttpError(400, 'invalidJson', 'body: is missing');
+  if (!isUtf8(buffer)) throw new HttpError(400, 'invalidJson', 'body: invalid UTF-8');
   try {
-    return JSON.parse(utf8Decoder.decode(buffer));
+    return JSON.parse(buffer.toString());
   } catch (error) {
     throw new HttpError(400, 'invalidJson', `body: invalid JSON (${error.message})`);
   }

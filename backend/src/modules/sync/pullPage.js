@@ -1,35 +1,43 @@
 import { MAX_SYNC_RECORDS } from '@plumjar/core';
-import { findRowsInWindow } from './recordRepository.js';
+import { findFragments } from './recordRepository.js';
 
 /** A page ends with the record that reaches this size. */
 export const PAGE_BYTES = 1024 * 1024;
 
-/** The index of the row that fills a page, or -1 if `rows` do not fill one. */
-function findPageEndIndex(rows) {
+/** The index of the fragment that fills a page, or -1 if `fragments` do not fill one. */
+function findPageEndIndex(fragments) {
+  let recordCount = 0;
   let byteCount = 0;
-  return rows.findIndex(({ body }, index) => {
-    byteCount += Buffer.byteLength(body);
-    return byteCount >= PAGE_BYTES || index + 1 === MAX_SYNC_RECORDS;
-  });
+  for (const [index, fragment] of fragments.entries()) {
+    recordCount += fragment.recordCount;
+    byteCount += fragment.byteCount;
+    if (recordCount >= MAX_SYNC_RECORDS || byteCount >= PAGE_BYTES) return index;
+  }
+  return -1;
 }
 
 /**
- * The next rows that a device lacks: first those stored before its push, then the push's replyRows.
+ * The next records that a device lacks: those stored before its push, then those that the push made.
  * @param {object} range
  * @param {number} range.afterSequence
  * @param {number} range.sequenceBeforePush
  * @param {import('./pushRecords.js').PushResult} range.push
- * @returns {Promise<{ rows: object[], sequence: number }>} The page, and the sequence it reaches.
+ * @returns {Promise<{ fragments: object[], sequence: number }>} The page, and the sequence it reaches.
  */
 export async function pullPage(connection, accountId, { afterSequence, sequenceBeforePush, push }) {
   const lastSequence = Math.min(afterSequence + MAX_SYNC_RECORDS, sequenceBeforePush);
   const window = { afterSequence, lastSequence, maxBytes: PAGE_BYTES };
-  const earlierRows =
-    afterSequence < lastSequence ? await findRowsInWindow(connection, accountId, window) : [];
+  const earlierFragments =
+    afterSequence < lastSequence ? await findFragments(connection, accountId, window) : [];
 
   const reachesPush = lastSequence === sequenceBeforePush;
-  const rows = reachesPush ? [...earlierRows, ...push.replyRows] : earlierRows;
-  const endIndex = findPageEndIndex(rows);
-  if (endIndex === -1) return { rows, sequence: reachesPush ? push.head.sequence : lastSequence };
-  return { rows: rows.slice(0, endIndex + 1), sequence: rows[endIndex].sequence };
+  const fragments = reachesPush ? [...earlierFragments, ...push.fragments] : earlierFragments;
+  const endIndex = findPageEndIndex(fragments);
+  if (endIndex === -1) {
+    return { fragments, sequence: reachesPush ? push.head.sequence : lastSequence };
+  }
+  return {
+    fragments: fragments.slice(0, endIndex + 1),
+    sequence: fragments[endIndex].lastSequence,
+  };
 }

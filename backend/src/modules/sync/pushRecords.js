@@ -14,8 +14,8 @@ import { findRelatedRecords, upsertRows } from './recordRepository.js';
 /**
  * @typedef {object} PushResult
  * @property {import('./cursor.js').Cursor} head The account's head after the push.
- * @property {{ sequence: number, collection: string, body: string }[]} replyRows The stored rows
- *   that the sender lacks: records that the server altered, and corrections.
+ * @property {import('./recordRepository.js').Fragment[]} fragments What the push stored and its
+ *   sender lacks: records that the server altered, and corrections.
  * @property {{ id: string | null, reason: string }[]} rejected
  */
 
@@ -26,11 +26,19 @@ const toRow = ({ collection, record }) => ({
   body: JSON.stringify(record),
 });
 
+const toFragment = ({ collection, body }, sequence) => ({
+  collection,
+  json: body,
+  recordCount: 1,
+  byteCount: Buffer.byteLength(body),
+  lastSequence: sequence,
+});
+
+/** What mergeRecords needs as `stored`. */
 function loadStoredRecords(connection, accountId, incoming) {
-  return findRelatedRecords(connection, accountId, {
-    ids: flattenRecordSet(incoming).map(({ record }) => record.id),
-    subjectIds: [...collectSubjectIds(incoming)],
-  });
+  const ids = Object.values(incoming).flatMap((records) => records.map(({ id }) => id));
+  const subjectIds = [...collectSubjectIds(incoming)];
+  return findRelatedRecords(connection, accountId, { ids, subjectIds });
 }
 
 /** Separates the rows that the sender holds already from those that it must be sent. */
@@ -61,7 +69,7 @@ export async function pushRecords(connection, accountId, head, changes) {
   // Unchanged rows are numbered first, so that the sender's cursor can skip them.
   const { unchangedRows, replyRows } = createRows(changes, merge);
   const rows = [...unchangedRows, ...replyRows];
-  if (rows.length === 0) return { head, replyRows, rejected };
+  if (rows.length === 0) return { head, fragments: [], rejected };
 
   const newHead = { sequence: head.sequence + rows.length, commitId: randomUUID() };
   await upsertRows(connection, accountId, rows, head.sequence);
@@ -69,7 +77,7 @@ export async function pushRecords(connection, accountId, head, changes) {
   const firstReplySequence = head.sequence + unchangedRows.length + 1;
   return {
     head: newHead,
-    replyRows: replyRows.map((row, index) => ({ ...row, sequence: firstReplySequence + index })),
+    fragments: replyRows.map((row, index) => toFragment(row, firstReplySequence + index)),
     rejected,
   };
 }

@@ -1,6 +1,16 @@
+// Reads are not prepared statements: a plan cached while the table was small would keep scanning it.
 import { buildRecordSet } from '@plumjar/core';
 
 /** @typedef {{ id: string, subjectId?: string, collection: string, body: string }} RecordRow */
+
+/**
+ * @typedef {object} Fragment Records of one collection, ready to be spliced into a reply.
+ * @property {string} collection
+ * @property {string} json The records' JSON, separated by commas.
+ * @property {number} recordCount
+ * @property {number} byteCount
+ * @property {number} lastSequence
+ */
 
 // JSON.stringify escapes line feeds, so no body contains one. Joining spares the escaping that a
 // text[] parameter needs for every quote.
@@ -12,25 +22,23 @@ const parseRows = (rows) =>
 /** The account's members, the records with one of `ids`, and all records of `subjectIds`. */
 export async function findRelatedRecords(connection, accountId, { ids, subjectIds }) {
   // OFFSET 0 keeps each subquery an index lookup per id. Given a plain join and outdated
-  // statistics, as during a first push, the planner scans the whole account.
-  const { rows } = await connection.query({
-    name: 'find-related-records',
-    text: `SELECT DISTINCT ON (id) collection, body FROM (
-             SELECT id, collection, body FROM records
-             WHERE account_id = $1 AND collection = 'members'
-             UNION ALL
-             SELECT found.* FROM unnest($2::uuid[]) AS requested_id, LATERAL (
-               SELECT id, collection, body FROM records
-               WHERE account_id = $1 AND id = requested_id OFFSET 0
-             ) AS found
-             UNION ALL
-             SELECT found.* FROM unnest($3::uuid[]) AS requested_id, LATERAL (
-               SELECT id, collection, body FROM records
-               WHERE account_id = $1 AND subject_id = requested_id AND subject_id <> id OFFSET 0
-             ) AS found
-           ) AS related`,
-    values: [accountId, [...new Set([...ids, ...subjectIds])], subjectIds],
-  });
+  // statistics, as during a first push, the planner may scan the whole account.
+  const { rows } = await connection.query(
+    `SELECT DISTINCT ON (id) collection, body FROM (
+       SELECT id, collection, body FROM records WHERE account_id = $1 AND collection = 'members'
+       UNION ALL
+       SELECT found.* FROM unnest($2::uuid[]) AS requested_id, LATERAL (
+         SELECT id, collection, body FROM records
+         WHERE account_id = $1 AND id = requested_id OFFSET 0
+       ) AS found
+       UNION ALL
+       SELECT found.* FROM unnest($3::uuid[]) AS requested_id, LATERAL (
+         SELECT id, collection, body FROM records
+         WHERE account_id = $1 AND subject_id = requested_id AND subject_id <> id OFFSET 0
+       ) AS found
+     ) AS related`,
+    [accountId, [...new Set([...ids, ...subjectIds])], subjectIds],
+  );
   return parseRows(rows);
 }
 
@@ -60,20 +68,23 @@ export async function upsertRows(connection, accountId, rows, afterSequence) {
 }
 
 /**
- * The rows in a window of sequence numbers, in order, ending with the one that reaches `maxBytes`.
- * @returns {Promise<{ sequence: number, collection: string, body: string }[]>}
+ * The records in a window of sequence numbers, up to the one that reaches `maxBytes`.
+ * @param {{ afterSequence: number, lastSequence: number, maxBytes: number }} window
+ * @returns {Promise<Fragment[]>} One for each collection, in order of lastSequence.
  */
-export async function findRowsInWindow(connection, accountId, window) {
-  const { rows } = await connection.query({
-    name: 'find-rows-in-window',
-    text: `SELECT sequence::float8, collection, body FROM (
-             SELECT sequence, collection, body,
-               sum(octet_length(body)) OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING)
-                 - octet_length(body) AS preceding_bytes
-             FROM records WHERE account_id = $1 AND sequence > $2 AND sequence <= $3
-           ) AS candidates
-           WHERE preceding_bytes < $4 ORDER BY candidates.sequence`,
-    values: [accountId, window.afterSequence, window.lastSequence, window.maxBytes],
-  });
+export async function findFragments(connection, accountId, window) {
+  // The casts make pg return numbers; it returns a bigint as a string.
+  const { rows } = await connection.query(
+    `SELECT collection, string_agg(body, ',') AS json, count(*)::int AS "recordCount",
+       sum(octet_length(body))::int AS "byteCount", max(sequence)::float8 AS "lastSequence"
+     FROM (
+       SELECT sequence, collection, body,
+         sum(octet_length(body)) OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS running_bytes
+       FROM records WHERE account_id = $1 AND sequence > $2 AND sequence <= $3
+     ) AS candidates
+     WHERE running_bytes - octet_length(body) < $4
+     GROUP BY collection ORDER BY "lastSequence"`,
+    [accountId, window.afterSequence, window.lastSequence, window.maxBytes],
+  );
   return rows;
 }

@@ -8,11 +8,13 @@ import { cursorField, encodeCursor } from './cursor.js';
 // Valibot's object and record schemas accept arrays.
 const nonArraySchema = v.custom((value) => !Array.isArray(value), 'expected Object');
 
+const changesSchema = v.record(v.string(), v.nullish(v.array(v.unknown()), []));
+
 const syncRequestSchema = v.pipe(
   nonArraySchema,
   v.object({
     cursor: cursorField,
-    changes: v.nullish(v.pipe(nonArraySchema, v.record(v.string(), v.array(v.unknown()))), {}),
+    changes: v.nullish(v.pipe(nonArraySchema, changesSchema), {}),
   }),
 );
 
@@ -27,20 +29,20 @@ export function parseSyncRequest(buffer) {
   return request;
 }
 
-/** Each row's body is JSON already, so it is spliced in rather than parsed and serialized. */
-function serializeChanges(rows) {
+/** Fragments are JSON already, so they are spliced in rather than parsed and serialized. */
+function serializeChanges(fragments) {
   const properties = Array.from(
-    groupBy(rows, ({ collection }) => collection),
-    ([collection, group]) => `"${collection}":[${group.map(({ body }) => body).join(',')}]`,
+    groupBy(fragments, ({ collection }) => collection),
+    ([collection, group]) => `"${collection}":[${group.map(({ json }) => json).join(',')}]`,
   );
   return `{${properties.join(',')}}`;
 }
 
 /** @param {import('./syncService.js').SyncResult} result */
-export function serializeSyncReply({ cursor, rows, hasMore, rejected, isReset }) {
+export function serializeSyncReply({ cursor, fragments, hasMore, rejected, isReset }) {
   const properties = [
     `"cursor":"${encodeCursor(cursor)}"`,
-    `"changes":${serializeChanges(rows)}`,
+    `"changes":${serializeChanges(fragments)}`,
     `"hasMore":${hasMore}`,
     `"rejected":${JSON.stringify(rejected)}`,
   ];

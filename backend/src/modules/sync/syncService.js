@@ -9,7 +9,7 @@ import { pushRecords } from './pushRecords.js';
 /**
  * @typedef {object} SyncResult
  * @property {import('./cursor.js').Cursor} cursor
- * @property {{ collection: string, body: string }[]} rows
+ * @property {import('./recordRepository.js').Fragment[]} fragments
  * @property {boolean} hasMore
  * @property {{ id: string | null, reason: string }[]} rejected
  * @property {boolean} isReset The server has lost history that the request's cursor had seen.
@@ -25,7 +25,7 @@ async function applyPush(connection, accountId, cursor, changes) {
   // A pull needs no lock: every row up to a committed head is committed too.
   if (countRecords(changes) === 0) {
     const history = requireHistory(await findHistory(connection, accountId, cursor));
-    return { history, push: { head: history.head, replyRows: [], rejected: [] } };
+    return { history, push: { head: history.head, fragments: [], rejected: [] } };
   }
   return connection.runTransaction(async () => {
     const history = requireHistory(await lockHistory(connection, accountId, cursor));
@@ -37,14 +37,14 @@ async function applyPush(connection, accountId, cursor, changes) {
 export async function syncAccount(connection, accountId, { cursor, changes }) {
   const { history, push } = await applyPush(connection, accountId, cursor, changes);
   const isReset = !history.includesCursor && !isInitialCursor(cursor);
-  const { rows, sequence } = await pullPage(connection, accountId, {
+  const { fragments, sequence } = await pullPage(connection, accountId, {
     afterSequence: isReset ? 0 : cursor.sequence,
     sequenceBeforePush: history.head.sequence,
     push,
   });
   return {
     cursor: { sequence, commitId: push.head.commitId },
-    rows,
+    fragments,
     hasMore: sequence < push.head.sequence,
     rejected: push.rejected,
     isReset,
