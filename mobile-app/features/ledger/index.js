@@ -1,0 +1,1 @@
+export { default as LedgerEntryRow } from './components/LedgerEntryRow';
