@@ -56,3 +56,17 @@ export function listParentCandidates(snapshot, tagId) {
     ({ tag, ancestorIds }) => tag.id !== tagId && !ancestorIds.includes(tagId),
   );
 }
+
+/** @returns {TagNode | null} */
+export function findTagNode(snapshot, tagId) {
+  return listTagNodes(snapshot).find(({ tag }) => tag.id === tagId) ?? null;
+}
+
+/** @returns {{ parent: object | null, tags: object[] }[]} Each set of two or more siblings. */
+export function listTagSiblingGroups(snapshot) {
+  const nodesByParent = groupBy(listTagNodes(snapshot), ({ parentId }) => parentId);
+  return Array.from(nodesByParent, ([parentId, nodes]) => ({
+    parent: findTag(snapshot, parentId),
+    tags: nodes.map(({ tag }) => tag),
+  })).filter(({ tags }) => tags.length > 1);
+}

@@ -1,7 +1,9 @@
 // Every screen, with its URL. A tab's or drawer link's label is the translation `routes.<name>`.
 import LayoutList from 'lucide-react-native/icons/layout-list';
+import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 import { MemberEditorScreen, MembersScreen } from '../../features/members';
+import { EditTagScreen, NewTagScreen, TagsScreen } from '../../features/tags';
 import { WeekScreen } from '../../features/week';
 
 /**
@@ -24,10 +26,13 @@ export const TAB_ROUTES = {
 /** @type {Record<string, Route>} In the drawer's order. */
 export const DRAWER_ROUTES = {
   Members: { path: 'members', screen: MembersScreen, icon: Users, group: 'manage' },
+  Tags: { path: 'tags', screen: TagsScreen, icon: Tags, group: 'manage' },
 };
 
 /** @type {Record<string, Route>} In alphabetical order. */
 export const STACK_ROUTES = {
   EditMember: { path: 'members/:memberId', screen: MemberEditorScreen },
+  EditTag: { path: 'tags/:tagId', screen: EditTagScreen },
   NewMember: { path: 'members/new', screen: MemberEditorScreen },
+  NewTag: { path: 'tags/new', screen: NewTagScreen },
 };
