@@ -3,6 +3,7 @@ import { assertMembersWritable } from '../members/memberAccess.js';
 import { createEntriesForChanges } from '../points/entriesForChanges.js';
 import { concatRecordSets, countRecords } from '../records/recordSet.js';
 import { applyLocalChanges } from '../snapshot/writeSnapshot.js';
+import { advanceTimestamps } from './advanceTimestamps.js';
 import { isAllowedWhileLocked } from './lockPolicy.js';
 import { Refusal } from './Refusal.js';
 
@@ -34,7 +35,7 @@ export function executeAction(snapshot, action, input, context) {
     if (context.isLocked && !isAllowedWhileLocked(snapshot, action, input, context)) {
       throw new Refusal('parentLocked');
     }
-    const changes = action(snapshot, input, context);
+    const changes = advanceTimestamps(snapshot, action(snapshot, input, context));
     if (countRecords(changes) === 0) return { snapshot, changes: {} };
 
     const changedSnapshot = applyLocalChanges(snapshot, changes);

@@ -202,3 +202,20 @@ test('a series that was cut short is not offered for extension', () => {
   family.runAction(core.deletePlan, { planRef: plans[2], scope: 'future' });
   assert.deepEqual(core.listEndingSeries(family.snapshot, family), []);
 });
+
+test('editing a series keeps a moved occurrence that has started a series of its own', () => {
+  const family = new TestFamily();
+  const [first, second] = family.addPlans({ repeat: { kind: 'daily', endDate: '2027-01-12' } });
+  family.runAction(core.movePlan, { planRef: second, date: '2027-01-20' });
+  family.editPlan(second, {
+    title: 'Violin',
+    repeat: { kind: 'daily', startDate: '2027-01-20', endDate: '2027-01-21' },
+  });
+  family.editPlan(first, { points: 8 }, 'future');
+  const titlesByDate = family.listPlanViews().map(({ plan }) => `${plan.date} ${plan.title}`);
+  assert.deepEqual(titlesByDate.sort(), [
+    '2027-01-11 Piano',
+    '2027-01-20 Violin',
+    '2027-01-21 Violin',
+  ]);
+});

@@ -5,6 +5,7 @@ import { LIMITS } from '../records/fields.js';
 import { deriveId, getOccurrenceId } from '../records/ids.js';
 import { createRecord, reviseIfChanged, reviseRecord } from '../records/revisions.js';
 import { repeatDates } from '../repeats/repeatDates.js';
+import { findRecord } from '../snapshot/readSnapshot.js';
 import { getOccurrenceDate, listOccurrences } from './seriesQueries.js';
 
 const DROPPED = { deleted: true, droppedByRule: true };
@@ -13,11 +14,14 @@ const SCHEDULED = { deleted: false, droppedByRule: false };
 /** A series leaves alone what was moved or deleted by hand. */
 const followsRule = (plan) => !plan.detached && (!plan.deleted || plan.droppedByRule);
 
+function getOccurrenceRef({ id, memberId }, date) {
+  return { id: getOccurrenceId(id, date), memberId, homeMonth: getMonthKey(date) };
+}
+
 function createOccurrences(series, content, dates, context) {
   return dates.map((date) => {
-    const id = getOccurrenceId(series.id, date);
-    const location = { id, memberId: series.memberId, homeMonth: getMonthKey(date) };
-    return createRecord({ ...location, seriesId: series.id, date, ...content }, context);
+    const ref = getOccurrenceRef(series, date);
+    return createRecord({ ...ref, seriesId: series.id, date, ...content }, context);
   });
 }
 
@@ -52,7 +56,11 @@ export function reviseSeries(snapshot, { series, rule, content, fromDate, edited
       return reviseIfChanged(plan, fields, context);
     });
   const existingDates = new Set(occurrences.map(({ plan }) => getOccurrenceDate(plan)));
-  const newDates = dates.filter((date) => !existingDates.has(date));
+  // An occurrence that has since started a series of its own still holds its date's id.
+  const newDates = dates.filter(
+    (date) =>
+      !existingDates.has(date) && !findRecord(snapshot, 'plans', getOccurrenceRef(series, date)),
+  );
 
   const [startDate] = [series.rule.startDate, rule.startDate].sort();
   const storedRule = { ...series.rule, ...toStoredRule(rule, dates), startDate };

@@ -7,15 +7,18 @@ import { createTestBackend } from './testing/testBackends.js';
 import {
   assertDevicesAgree,
   createSyncedFamily,
+  deliverRequest,
   launchDevice,
+  loseRequest,
   syncDevices,
 } from './testing/testDevice.js';
 
 const createFamily = () => createSyncedFamily(createTestBackend());
 
-async function editPlan(device, planRef, fields) {
-  const draft = await device.runQuery(core.findPlanDraft, { planRef, weekStart: 1, region: 'CN' });
-  await device.runAction(core.updatePlan, { planRef, draft: { ...draft, ...fields } });
+async function editPlan(device, planRef, { repeat, ...fields }) {
+  const stored = await device.runQuery(core.findPlanDraft, { planRef, weekStart: 1, region: 'CN' });
+  const draft = { ...stored, ...fields, repeat: { ...stored.repeat, ...repeat } };
+  return device.runAction(core.updatePlan, { planRef, draft });
 }
 
 const moveTag = (device, tag, parent) =>
@@ -66,6 +69,21 @@ test('an undo on a device with a slow clock wins over the tick that it saw', asy
   await tablet.runAction(core.reopenPlan, { planRef: plan });
   await syncDevices(tablet, phone);
   assert.equal(phone.getBalance(lee), 0);
+});
+
+test('a plan made repeating on two devices converges when one had pulled only the series', async () => {
+  const { phone, tablet, plan } = await createSyncedFamily(createTestBackend({ pageSize: 1 }));
+  const repeat = { kind: 'daily', endDate: core.addDays(plan.date, 1) };
+  phone.clock.time += 60_000;
+  await editPlan(phone, plan, { points: 6, repeat });
+  await phone.engine.syncNow();
+  tablet.interceptSync = (sendRequest) =>
+    tablet.requests.length > 1 ? loseRequest() : sendRequest();
+  await tablet.engine.syncNow();
+  await editPlan(tablet, plan, { points: 7, repeat });
+  tablet.interceptSync = deliverRequest;
+  await syncDevices(tablet, phone);
+  await assertDevicesAgree(phone, tablet);
 });
 
 test('both redemptions of the last gift stand', async () => {
