@@ -10,6 +10,7 @@ export const FREE_TIER = {
 
 export const PLUS_MEMBER_LIMIT = 5;
 export const DEFAULT_THEME_ID = 'plum';
+export const CUSTOM_THEME_ID = 'custom';
 
 /** Whether the free tier covers a use of a feature. A key also tells the paywall what led there. */
 const FREE_TIER_CONDITIONS = {
@@ -31,6 +32,19 @@ export function isPlusActive(entitlement, now) {
   if (!entitlement?.plus) return false;
   if (entitlement.lifetime || !entitlement.expiresAt) return true;
   return Date.parse(now) < Date.parse(entitlement.expiresAt);
+}
+
+/**
+ * @returns {'free' | 'subscribed' | 'active' | 'lifetime' | 'lapsed'} 'subscribed' and 'lapsed'
+ *   have an `expiresAt`; 'active' is Plus whose end the store did not report.
+ */
+export function getPlusStatus(entitlement, now) {
+  if (isPlusActive(entitlement, now)) {
+    if (entitlement.lifetime) return 'lifetime';
+    return entitlement.expiresAt ? 'subscribed' : 'active';
+  }
+  const hasExpired = entitlement?.expiresAt && Date.parse(entitlement.expiresAt) <= Date.parse(now);
+  return hasExpired ? 'lapsed' : 'free';
 }
 
 /**

@@ -3,7 +3,7 @@ import { saveSnapshot } from '@plumjar/mobile-app/testing/saveSnapshot';
 import { createDemoFamily } from '../families/demoFamily';
 
 async function setPlus({ billing, storage }, isPlus) {
-  const entitlement = await (isPlus ? billing.purchase('lifetime') : billing.revoke());
+  const entitlement = await (isPlus ? billing.grantPlus('lifetime') : billing.revokePlus());
   const settingsStore = await openSettingsStore(storage);
   await settingsStore.update({ entitlement });
 }

@@ -1,5 +1,6 @@
 import { toInstant } from '@plumjar/core';
 import { createSeededStorage } from '@plumjar/mobile-app/testing/seededStorage.js';
+import { createLocalBilling } from '../../dev/standIns/localBilling.js';
 import { writeBrowserStorage } from './browserStorage.js';
 
 const DEFAULT_TODAY = '2027-01-11';
@@ -20,6 +21,8 @@ export class AppDriver {
    */
   async open(path, { family, settings, time } = {}) {
     const storage = await createSeededStorage({ family, settings });
+    // The dev build checks the cached entitlement against its Billing on start.
+    if (family?.isPlus) await createLocalBilling({ storage }).grantPlus('lifetime');
     await writeBrowserStorage(this.page, this.origin, family || settings ? storage.values : []);
     await this.page.clock.install({ time: time ?? toInstant(family?.today ?? DEFAULT_TODAY) });
     await this.goTo(path);

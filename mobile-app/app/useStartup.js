@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { changeLanguage } from '../i18n';
 import { openStores } from '../store/openStores';
 import { NewerFormatError } from '../store/shardStorage';
 
@@ -9,6 +10,8 @@ async function startApp(services, onBlocked) {
   try {
     await services.acquireStorageLock(onBlocked);
     const stores = await openStores(services);
+    // Before the first screen renders, so that it never shows in the system's language first.
+    await changeLanguage(stores.settingsStore.getState().language);
     return { status: 'ready', appContext: { services, stores } };
   } catch (error) {
     console.warn('Failed to open storage', error);

@@ -19,6 +19,7 @@
 /**
  * @typedef {object} Services
  * @property {AcquireStorageLock} acquireStorageLock
+ * @property {import('./billing.js').Billing} [billing] Absent in a build that sells nothing.
  * @property {() => string} createId Returns a random UUID.
  * @property {() => Date} getCurrentTime
  * @property {KeyValueStorage} storage

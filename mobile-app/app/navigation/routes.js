@@ -1,8 +1,17 @@
 // Every screen, with its URL. A tab's or drawer link's label is the translation `routes.<name>`.
 import LayoutList from 'lucide-react-native/icons/layout-list';
+import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 import { MemberEditorScreen, MembersScreen } from '../../features/members';
+import { PlusScreen } from '../../features/plus';
+import {
+  ColorsScreen,
+  CustomColorScreen,
+  PrivacyScreen,
+  SettingsScreen,
+  TabOrderScreen,
+} from '../../features/settings';
 import { EditTagScreen, NewTagScreen, TagsScreen } from '../../features/tags';
 import { WeekScreen } from '../../features/week';
 
@@ -27,12 +36,18 @@ export const TAB_ROUTES = {
 export const DRAWER_ROUTES = {
   Members: { path: 'members', screen: MembersScreen, icon: Users, group: 'manage' },
   Tags: { path: 'tags', screen: TagsScreen, icon: Tags, group: 'manage' },
+  Settings: { path: 'settings', screen: SettingsScreen, icon: Settings, group: 'manage' },
 };
 
 /** @type {Record<string, Route>} In alphabetical order. */
 export const STACK_ROUTES = {
+  Colors: { path: 'settings/colors', screen: ColorsScreen },
+  CustomColor: { path: 'settings/colors/custom', screen: CustomColorScreen },
   EditMember: { path: 'members/:memberId', screen: MemberEditorScreen },
   EditTag: { path: 'tags/:tagId', screen: EditTagScreen },
   NewMember: { path: 'members/new', screen: MemberEditorScreen },
   NewTag: { path: 'tags/new', screen: NewTagScreen },
+  Plus: { path: 'plus', screen: PlusScreen },
+  Privacy: { path: 'settings/privacy', screen: PrivacyScreen },
+  TabOrder: { path: 'settings/tabs', screen: TabOrderScreen },
 };

@@ -1,0 +1,4 @@
+export { default as PlusCard } from './components/PlusCard';
+export { default as PlusHero } from './components/PlusHero';
+export { useEntitlementRefresh } from './hooks/useEntitlementRefresh';
+export { default as PlusScreen } from './screens/PlusScreen';
