@@ -23,3 +23,9 @@ export const holidayOn = (date, region) => TABLES.get(region)?.rowsByDate.get(da
 
 export const isHolidayYearKnown = (date, region) =>
   TABLES.get(region)?.years.has(getYear(date)) ?? false;
+
+/** @returns {{ firstYear: string, lastYear: string }} The years that the region's table covers. */
+export function getHolidayYears(region) {
+  const years = [...TABLES.get(region).years];
+  return { firstYear: years[0], lastYear: years.at(-1) };
+}

@@ -49,18 +49,19 @@ function listChinaRows() {
   return [...libraryRows, ...noticeRows];
 }
 
-function listRuleBasedRows(country, state) {
+function listRuleBasedRows({ country, state, language }) {
   const calendar = new Holidays(country, state);
   const years = Array.from(
     { length: LAST_RULE_BASED_YEAR - FIRST_YEAR + 1 },
     (_, index) => FIRST_YEAR + index,
   );
   return years
-    .flatMap((year) => calendar.getHolidays(year, 'en'))
+    .flatMap((year) => calendar.getHolidays(year, language))
     .filter(({ type }) => type === 'public' || type === 'bank')
     .map(({ date, name }) => ({
       date: date.slice(0, 10),
-      name: name.replace(' (substitute day)', '').replaceAll('’', "'"),
+      // A name is also a translation key, in which a full stop would be a separator.
+      name: name.replace(' (substitute day)', '').replaceAll('’', "'").replaceAll('.', ''),
       kind: 'holiday',
     }));
 }
@@ -76,5 +77,5 @@ function writeRegion(region, rows) {
 }
 
 writeRegion('CN', listChinaRows());
-writeRegion('US', listRuleBasedRows('US'));
-writeRegion('GB-ENG', listRuleBasedRows('GB', 'ENG'));
+writeRegion('US', listRuleBasedRows({ country: 'US', language: 'en-us' }));
+writeRegion('GB-ENG', listRuleBasedRows({ country: 'GB', state: 'ENG', language: 'en' }));

@@ -15,6 +15,8 @@ const DATE_PATTERNS = {
   weekdayDay: { en: 'EEE d', zh: 'd日 EEE' }, // Thu 7
   weekdayDayMonth: { en: 'EEE d MMMM', zh: 'M月d日 EEE' }, // Thu 7 January
   full: { en: 'EEEE d MMMM', zh: 'M月d日 EEEE' }, // Thursday 7 January
+  fullWithYear: { en: 'EEEE d MMMM yyyy', zh: 'yyyy年M月d日 EEEE' }, // Thursday 7 January 2027
+  day: { en: 'd', zh: 'd' }, // 7
   dayMonth: { en: 'd MMM', zh: 'M月d日' }, // 7 Jan
   dayMonthYear: { en: 'd MMM yyyy', zh: 'yyyy年M月d日' }, // 7 Jan 2027
   month: { en: 'MMMM', zh: 'M月' }, // January

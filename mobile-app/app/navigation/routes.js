@@ -1,8 +1,10 @@
 // Every screen, with its URL. A tab's or drawer link's label is the translation `routes.<name>`.
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
+import { CalendarScreen } from '../../features/calendar';
 import { MemberEditorScreen, MembersScreen } from '../../features/members';
 import { PlusScreen } from '../../features/plus';
 import {
@@ -30,6 +32,7 @@ const FOR_EVERYONE = { needsMember: true, isOpenToChildren: true };
 /** @type {Record<string, Route>} */
 export const TAB_ROUTES = {
   Week: { path: 'week', screen: WeekScreen, icon: LayoutList, ...FOR_EVERYONE },
+  Calendar: { path: 'calendar', screen: CalendarScreen, icon: CalendarDays, ...FOR_EVERYONE },
 };
 
 /** @type {Record<string, Route>} In the drawer's order. */

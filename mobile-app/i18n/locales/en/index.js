@@ -1,6 +1,8 @@
+export { default as calendar } from './calendar.json';
 export { default as colors } from './colors.json';
 export { default as common } from './common.json';
 export { default as components } from './components.json';
+export { default as holidays } from './holidays.json';
 export { default as ledger } from './ledger.json';
 export { default as members } from './members.json';
 export { default as plans } from './plans.json';

@@ -1,0 +1,27 @@
+import { isValidDate } from '@plumjar/core';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useToday } from '../../../hooks';
+
+/**
+ * Returns `[date, selectDate]`, backed by the tab's `date` parameter. Today is stored as no
+ * parameter, so that the selection moves on at midnight. Pressing the focused tab selects today.
+ */
+export function useSelectedDate() {
+  const navigation = useNavigation();
+  const dateParam = useRoute().params?.date;
+  const today = useToday();
+
+  const selectDate = useCallback(
+    (date) => navigation.setParams({ date: date === today ? undefined : date }),
+    [navigation, today],
+  );
+
+  useEffect(() => {
+    return navigation.addListener('tabPress', () => {
+      if (navigation.isFocused()) selectDate(today);
+    });
+  }, [navigation, selectDate, today]);
+
+  return [isValidDate(dateParam) ? dateParam : today, selectDate];
+}
