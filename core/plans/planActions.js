@@ -12,6 +12,7 @@ import {
   getExtensionRule,
   getOccurrenceDate,
   canExtendSeries,
+  isScheduledDate,
 } from './seriesQueries.js';
 
 /** A moved occurrence keeps its id and home month, and is detached from its series. */
@@ -67,8 +68,14 @@ export function updatePlan(snapshot, { planRef, draft, scope = 'one' }, context)
   return reviseSeries(snapshot, revision, context);
 }
 
+/** An occurrence that returns to its scheduled date rejoins its series, so a move can be undone. */
 export function movePlan(snapshot, { planRef, date }, context) {
   const { plan } = requirePlanView(snapshot, planRef);
+  if (plan.detached && isScheduledDate(snapshot, plan, date)) {
+    return {
+      plans: [reviseRecord(plan, { date, detached: false, occurrenceDate: null }, context)],
+    };
+  }
   return reviseOnePlan(plan, { date: parseDraft(dateField, date) }, context);
 }
 

@@ -36,6 +36,15 @@ export function listOccurrences(snapshot, series, fromDate) {
   );
 }
 
+/** Whether `date` is the occurrence's original date, and its series' rule still generates it. */
+export function isScheduledDate(snapshot, plan, date) {
+  if (!plan.seriesId || date !== getOccurrenceDate(plan)) return false;
+  const rule = findLiveRecord(snapshot, 'series', { id: plan.seriesId })?.rule;
+  if (!rule) return false;
+  const anchorDate = rule.anchorDate ?? rule.startDate;
+  return repeatDates({ ...rule, anchorDate, startDate: date }, 1).includes(date);
+}
+
 /** The rule that continues a series for its own length again, between four weeks and a year. */
 export function getExtensionRule({ rule }, today) {
   const seriesDayCount = countDaysBetween(rule.startDate, rule.endDate) + 1;

@@ -1,7 +1,7 @@
 // A repeat rule as a form holds it, and what saving it would create.
 import * as v from 'valibot';
 import { isHolidayYearKnown } from '../calendar/holidays.js';
-import { addDays, getWeekday } from '../dates/localDate.js';
+import { addDays, getWeekday, isValidDate } from '../dates/localDate.js';
 import {
   LIMITS,
   createDateOrderCheck,
@@ -55,6 +55,22 @@ export function createRepeatDraft({ date, weekStart, region }) {
     endDate: addDays(date, DEFAULT_REPEAT_DAY_COUNT - 1),
     weekStart,
     region,
+  };
+}
+
+/**
+ * The draft with another start date. A new rule's default end date follows it unless
+ * `isEndDateFixed`, and so do its default days while its kind is 'none'. A stored rule, which has
+ * an anchor, keeps both.
+ */
+export function moveRepeatStart(repeat, startDate, { isEndDateFixed }) {
+  if (repeat.anchorDate || !isValidDate(startDate)) return { ...repeat, startDate };
+  const { weekdays, monthDays, endDate } = createRepeatDraft({ date: startDate });
+  return {
+    ...repeat,
+    ...(repeat.kind === 'none' ? { weekdays, monthDays } : {}),
+    startDate,
+    endDate: isEndDateFixed ? repeat.endDate : endDate,
   };
 }
 

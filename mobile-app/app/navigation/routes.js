@@ -6,6 +6,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 import { CalendarScreen } from '../../features/calendar';
 import { MemberEditorScreen, MembersScreen } from '../../features/members';
+import { EditPlanScreen, NewPlanScreen, PlanDetailScreen } from '../../features/plans';
 import { PlusScreen } from '../../features/plus';
 import {
   ColorsScreen,
@@ -47,9 +48,16 @@ export const STACK_ROUTES = {
   Colors: { path: 'settings/colors', screen: ColorsScreen },
   CustomColor: { path: 'settings/colors/custom', screen: CustomColorScreen },
   EditMember: { path: 'members/:memberId', screen: MemberEditorScreen },
+  EditPlan: { path: 'plans/:memberId/:homeMonth/:id/edit', screen: EditPlanScreen },
   EditTag: { path: 'tags/:tagId', screen: EditTagScreen },
   NewMember: { path: 'members/new', screen: MemberEditorScreen },
+  NewPlan: { path: 'plans/new', screen: NewPlanScreen, needsMember: true },
   NewTag: { path: 'tags/new', screen: NewTagScreen },
+  PlanDetail: {
+    path: 'plans/:memberId/:homeMonth/:id',
+    screen: PlanDetailScreen,
+    isOpenToChildren: true,
+  },
   Plus: { path: 'plus', screen: PlusScreen },
   Privacy: { path: 'settings/privacy', screen: PrivacyScreen },
   TabOrder: { path: 'settings/tabs', screen: TabOrderScreen },

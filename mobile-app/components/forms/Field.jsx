@@ -18,13 +18,15 @@ export default function Field({ control, name, component: Component, deps, ...co
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name, rules: { deps } });
+  // The user did not choose to focus this field, so leaving it empty is no error before a submit.
+  const skipsBlurValidation = componentProps.autoFocus && value === '';
 
   return (
     <Component
       ref={ref}
       value={value}
       onChange={onChange}
-      onBlur={onBlur}
+      onBlur={skipsBlurValidation ? undefined : onBlur}
       error={error && translateValidationMessage(t, error.message ?? error.root?.message)}
       {...componentProps}
     />

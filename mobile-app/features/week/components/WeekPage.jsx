@@ -1,10 +1,10 @@
-import { addDays, listDates, listPlanViews } from '@plumjar/core';
+import { addDays, isInRange, listDates, listPlanViews } from '@plumjar/core';
 import { memo, useImperativeHandle } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components';
 import { SPACING } from '../../../constants';
-import { useFamilyQuery, useLayout } from '../../../hooks';
-import { DayCard } from '../../plans';
+import { useFamilyQuery, useLayout, useToday } from '../../../hooks';
+import { DayCard, EndingSeriesBanner } from '../../plans';
 import { useDayScroll } from '../hooks/useDayScroll';
 
 const MIN_COLUMN_WIDTH = 270;
@@ -18,6 +18,7 @@ function WeekPage({ ref, memberId, firstDate, initialDate }) {
   const { width, textScale, isTablet, tabBarClearance } = useLayout();
   const { scrollRef, scrollToDate, handleDayLayout } = useDayScroll(initialDate);
   const range = { from: firstDate, to: addDays(firstDate, 6) };
+  const isCurrentWeek = isInRange(useToday(), range);
   const hasPlans = useFamilyQuery(hasPlansInRange, { memberId, ...range });
 
   useImperativeHandle(ref, () => ({ scrollToDate }));
@@ -44,6 +45,7 @@ function WeekPage({ ref, memberId, firstDate, initialDate }) {
           <DayCard memberId={memberId} date={date} style={styles.card} />
         </View>
       ))}
+      {isCurrentWeek && <EndingSeriesBanner memberId={memberId} style={styles.footer} />}
     </ScrollView>
   );
 }
@@ -56,4 +58,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.lg - CELL_PADDING },
   cell: { padding: CELL_PADDING },
   card: { flexGrow: 1 },
+  footer: { width: '100%', padding: CELL_PADDING },
 });
