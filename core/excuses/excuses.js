@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { parseDraft, requireRecord } from '../actions/Refusal.js';
 import { isInRange } from '../dates/localDate.js';
+import { listMembers } from '../members/memberQueries.js';
 import {
   LIMITS,
   createDateOrderCheck,
@@ -38,6 +39,22 @@ export function listExcuses(snapshot, memberId) {
 
 export function findExcuse(snapshot, { memberId, date }) {
   return listExcuses(snapshot, memberId).find((excuse) => isInRange(date, excuse)) ?? null;
+}
+
+/**
+ * Every member's excuses as `{ excuse, member }` views: those that have not ended, earliest first,
+ * and the latest `pastLimit` of the others.
+ */
+export function getExcusePage(snapshot, { today, pastLimit }) {
+  const views = listMembers(snapshot)
+    .flatMap((member) => listExcuses(snapshot, member.id).map((excuse) => ({ excuse, member })))
+    .sort((left, right) => compareLatestFirst(left.excuse, right.excuse));
+  const pastViews = views.filter(({ excuse }) => excuse.to < today);
+  return {
+    currentViews: views.filter(({ excuse }) => excuse.to >= today).reverse(),
+    pastViews: pastViews.slice(0, pastLimit),
+    hasMore: pastViews.length > pastLimit,
+  };
 }
 
 export function createExcuses(snapshot, { draft }, context) {
