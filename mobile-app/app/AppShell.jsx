@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptHost, ToastHost } from '../components';
+import { ParentLockHost } from '../features/parentLock';
 import { useTheme } from '../hooks';
 import BackgroundTasks from './BackgroundTasks';
 import { LINKING } from './navigation/linking';
@@ -27,10 +28,12 @@ export default function AppShell() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <RootNavigator />
-      <BackgroundTasks />
-      <PromptHost />
-      <ToastHost />
+      <ParentLockHost>
+        <RootNavigator />
+        <BackgroundTasks />
+        <PromptHost />
+        <ToastHost />
+      </ParentLockHost>
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../components/overlays/prompts';
+import { useStores } from '../services/AppContext';
 import { useGoBack } from './useGoBack';
 
 /**
@@ -14,10 +15,13 @@ import { useGoBack } from './useGoBack';
 export function useDiscardGuard(isDirty) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { lockStore } = useStores();
   const goBack = useGoBack();
   const isLeavingRef = useRef(false);
 
-  function confirmDiscard() {
+  async function confirmDiscard() {
+    // While the app is locked, a child must not discard a parent's input.
+    if (!(await lockStore.requestUnlock())) return false;
     return confirm({
       title: t('components.discardTitle'),
       message: t('components.discardMessage'),

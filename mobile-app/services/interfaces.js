@@ -20,6 +20,7 @@
  * @typedef {object} Services
  * @property {AcquireStorageLock} acquireStorageLock
  * @property {import('./billing.js').Billing} [billing] Absent in a build that sells nothing.
+ * @property {import('./biometrics.js').Biometrics} biometrics
  * @property {() => string} createId Returns a random UUID.
  * @property {() => Date} getCurrentTime
  * @property {KeyValueStorage} storage

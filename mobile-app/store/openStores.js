@@ -11,7 +11,7 @@ import { openSettingsStore } from './settingsStore.js';
 export async function openStores({ storage, getCurrentTime, createId }) {
   const settingsStore = await openSettingsStore(storage);
   const clockStore = createClockStore(getCurrentTime);
-  const lockStore = createLockStore(settingsStore);
+  const lockStore = createLockStore({ settingsStore, clockStore, createId });
 
   function getActionContext() {
     const { now, today } = clockStore.readClock();

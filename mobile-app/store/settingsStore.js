@@ -13,7 +13,9 @@ export const DEFAULT_SETTINGS = {
   fontScale: 1,
   holidayRegion: 'CN',
   language: 'system',
+  lockOffer: 'pending', // Then 'open', then 'closed'.
   parentLock: null,
+  pinResetAt: null,
   showsLunarDates: true,
   tabOrder: ['Week', 'Calendar', 'Gifts', 'Statistics'],
   theme: DEFAULT_THEME_ID,

@@ -2,6 +2,7 @@ import { listMembers } from '@plumjar/core';
 import { useStore } from 'zustand';
 import { AppErrorBoundary } from '../../components';
 import { FirstRunScreen } from '../../features/members';
+import { ParentGate } from '../../features/parentLock';
 import { useStores } from '../../services/AppContext';
 
 const selectHasMembers = ({ snapshot }) => listMembers(snapshot).length > 0;
@@ -11,6 +12,11 @@ export default function RouteGate({ route, children }) {
   // Unlike useFamilyQuery, this also updates a hidden screen, which must never render memberless.
   const hasMembers = useStore(useStores().familyStore, selectHasMembers);
 
-  if (route.needsMember && !hasMembers) return <FirstRunScreen />;
-  return <AppErrorBoundary>{children}</AppErrorBoundary>;
+  const screen =
+    route.needsMember && !hasMembers ? (
+      <FirstRunScreen />
+    ) : (
+      <AppErrorBoundary>{children}</AppErrorBoundary>
+    );
+  return route.isOpenToChildren ? screen : <ParentGate>{screen}</ParentGate>;
 }

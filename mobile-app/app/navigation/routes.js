@@ -1,11 +1,17 @@
 // Every screen, with its URL. A tab's or drawer link's label is the translation `routes.<name>`.
+import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import House from 'lucide-react-native/icons/house';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 import { CalendarScreen } from '../../features/calendar';
+import { ExcuseEditorScreen, ExcusesScreen } from '../../features/excuses';
 import { MemberEditorScreen, MembersScreen } from '../../features/members';
+import { MilestonesScreen } from '../../features/milestones';
+import { ParentLockScreen } from '../../features/parentLock';
 import { EditPlanScreen, NewPlanScreen, PlanDetailScreen } from '../../features/plans';
 import { PlusScreen } from '../../features/plus';
 import {
@@ -16,6 +22,7 @@ import {
   TabOrderScreen,
 } from '../../features/settings';
 import { EditTagScreen, NewTagScreen, TagsScreen } from '../../features/tags';
+import { TodayScreen } from '../../features/today';
 import { WeekScreen } from '../../features/week';
 
 /**
@@ -38,8 +45,23 @@ export const TAB_ROUTES = {
 
 /** @type {Record<string, Route>} In the drawer's order. */
 export const DRAWER_ROUTES = {
+  Today: { path: 'today', screen: TodayScreen, icon: House, group: 'family', ...FOR_EVERYONE },
+  Milestones: {
+    path: 'milestones',
+    screen: MilestonesScreen,
+    icon: Award,
+    group: 'family',
+    ...FOR_EVERYONE,
+  },
   Members: { path: 'members', screen: MembersScreen, icon: Users, group: 'manage' },
   Tags: { path: 'tags', screen: TagsScreen, icon: Tags, group: 'manage' },
+  Excuses: {
+    path: 'excuses',
+    screen: ExcusesScreen,
+    icon: CalendarOff,
+    group: 'manage',
+    needsMember: true,
+  },
   Settings: { path: 'settings', screen: SettingsScreen, icon: Settings, group: 'manage' },
 };
 
@@ -50,9 +72,11 @@ export const STACK_ROUTES = {
   EditMember: { path: 'members/:memberId', screen: MemberEditorScreen },
   EditPlan: { path: 'plans/:memberId/:homeMonth/:id/edit', screen: EditPlanScreen },
   EditTag: { path: 'tags/:tagId', screen: EditTagScreen },
+  NewExcuse: { path: 'excuses/new', screen: ExcuseEditorScreen, needsMember: true },
   NewMember: { path: 'members/new', screen: MemberEditorScreen },
   NewPlan: { path: 'plans/new', screen: NewPlanScreen, needsMember: true },
   NewTag: { path: 'tags/new', screen: NewTagScreen },
+  ParentLock: { path: 'settings/lock', screen: ParentLockScreen },
   PlanDetail: {
     path: 'plans/:memberId/:homeMonth/:id',
     screen: PlanDetailScreen,

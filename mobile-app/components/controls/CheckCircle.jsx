@@ -43,8 +43,16 @@ function StatusCircle({ status, size }) {
  * @param {string} props.label The accessible name.
  * @param {'pending'|'done'|'notDone'|'waiting'|'excused'} props.status
  * @param {number} [props.size] The diameter of the circle. The touch target is at least 44.
+ * @param {(circle: React.ReactNode) => React.ReactNode} [props.renderContent] Wraps the circle.
  */
-export default function CheckCircle({ label, status, size = 30, style, ...touchableProps }) {
+export default function CheckCircle({
+  label,
+  status,
+  size = 30,
+  renderContent = (circle) => circle,
+  style,
+  ...touchableProps
+}) {
   const isDone = status === 'done';
   // A circle that is done when it mounts does not animate.
   const [hasBeenUnchecked, setHasBeenUnchecked] = useState(!isDone);
@@ -61,7 +69,7 @@ export default function CheckCircle({ label, status, size = 30, style, ...toucha
       style={[styles.circle, style]}
       {...touchableProps}
     >
-      {isDone && hasBeenUnchecked ? <PopIn>{circle}</PopIn> : circle}
+      {renderContent(isDone && hasBeenUnchecked ? <PopIn>{circle}</PopIn> : circle)}
     </Touchable>
   );
 }

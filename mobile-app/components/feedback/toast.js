@@ -33,3 +33,8 @@ export function showToast(content) {
   activeToast = { content, expiresAt: Date.now() + durationMs };
   presentActiveToast();
 }
+
+export function dismissToast() {
+  activeToast = null;
+  Toast.hide();
+}

@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { DURATIONS_MS } from '../../constants';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
+import { useIsCovered } from './ScreenCover';
 import SheetPanel from './SheetPanel';
 
 /**
@@ -16,11 +17,13 @@ import SheetPanel from './SheetPanel';
  * @param {boolean} [props.hasHeader] When false, `title` is only the accessible name.
  * @param {boolean} [props.isLocked] Prevents the user from closing the sheet.
  * @param {boolean} [props.isContentDraggable] Set to false for content with its own drag gestures.
+ * @param {boolean} [props.opensAboveCover] Otherwise the sheet waits until no ScreenCover is shown.
  */
 export default function Sheet(props) {
-  const isOpen = useIsScreenFocused() && props.isOpen;
   // The closing animation shows the last open content, so owners can clear their state at once.
   const [lastOpenProps, setLastOpenProps] = useState(null);
+  const isDeferred = useIsCovered() && !props.opensAboveCover && lastOpenProps === null;
+  const isOpen = useIsScreenFocused() && props.isOpen && !isDeferred;
   if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
 
   useLayoutEffect(() => {

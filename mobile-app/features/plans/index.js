@@ -1,4 +1,5 @@
 export { default as DayCard } from './components/DayCard';
+export { default as DayCelebration } from './components/DayCelebration';
 export { default as EndingSeriesBanner } from './components/EndingSeriesBanner';
 export { default as PlanList } from './components/PlanList';
 export { useDaySummary } from './hooks/useDaySummary';

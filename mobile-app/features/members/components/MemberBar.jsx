@@ -7,10 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, IconButton } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useActiveMember, useFamilyQuery, useIsPlus } from '../../../hooks';
+import { PinResetBanner } from '../../parentLock';
 import MemberSwitcher from './MemberSwitcher';
+import TodayButton from './TodayButton';
 
 /**
- * The header of every screen that shows one member: the menu button and the member switcher.
+ * The header of every screen that shows one member: menu, member switcher and Family today.
  * @param {{ trailing?: React.ReactNode }} props
  */
 export default function MemberBar({ trailing }) {
@@ -31,7 +33,9 @@ export default function MemberBar({ trailing }) {
         />
         <MemberSwitcher />
         {trailing}
+        <TodayButton />
       </View>
+      <PinResetBanner />
       {isReadOnly && (
         <Banner
           tone="warning"

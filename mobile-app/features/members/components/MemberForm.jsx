@@ -1,8 +1,9 @@
 import { archiveMember, createMember, deleteMember, updateMember } from '@plumjar/core';
 import Archive from 'lucide-react-native/icons/archive';
+import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Card, EditorScreen, ListRow, showToast } from '../../../components';
+import { Card, EditorScreen, Field, ListRow, SwitchRow, showToast } from '../../../components';
 import { useDiscardGuard, useDispatchAction, useUpdateSettings } from '../../../hooks';
 import { useMemberForm } from '../hooks/useMemberForm';
 import { confirmMemberDeletion } from '../services/confirmMemberDeletion';
@@ -44,6 +45,16 @@ export default function MemberForm({ member }) {
       onSave={handleSubmit(member ? handleUpdate : handleCreate)}
     >
       <MemberFields control={control} />
+      <Card isList>
+        <Field
+          control={control}
+          name="usesPictureTiles"
+          component={SwitchRow}
+          icon={Images}
+          title={t('members.pictureTiles')}
+          subtitle={t('members.pictureTilesHint')}
+        />
+      </Card>
       {member && (
         <Card isList>
           <ListRow

@@ -39,7 +39,10 @@ export default function DayCard({
 
   const dateText = formatDate(date, dateStyle);
   const fullDateText = formatDate(date, 'full');
-  const summary = [note, formatDaySummary(day.tally)].filter(Boolean).join(' · ');
+  const excuseText = day.excuse?.reason
+    ? t('excuses.noteWithReason', { reason: day.excuse.reason })
+    : day.excuse && t('plans.statuses.excused');
+  const summary = [note, excuseText, formatDaySummary(day.tally)].filter(Boolean).join(' · ');
 
   return (
     <Card

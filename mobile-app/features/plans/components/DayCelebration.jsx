@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Confetti } from '../../../components';
 
 /** Confetti when a tick finishes the day, and praise for as long as today stays finished. */
-export default function DayCelebration({ tally: { doneCount, percent }, isToday }) {
+export default function DayCelebration({ tally: { doneCount, percent }, isToday, style }) {
   const { t } = useTranslation();
   const [previousDoneCount, setPreviousDoneCount] = useState(doneCount);
   const [isCelebrating, setIsCelebrating] = useState(false);
@@ -17,7 +17,7 @@ export default function DayCelebration({ tally: { doneCount, percent }, isToday 
   return (
     <>
       {isToday && percent === 100 && (
-        <Banner tone="success" icon={PartyPopper} message={t('plans.allDone')} />
+        <Banner tone="success" icon={PartyPopper} message={t('plans.allDone')} style={style} />
       )}
       {isCelebrating && <Confetti onFinish={() => setIsCelebrating(false)} />}
     </>

@@ -1,0 +1,2 @@
+export { default as ExcuseEditorScreen } from './screens/ExcuseEditorScreen';
+export { default as ExcusesScreen } from './screens/ExcusesScreen';

@@ -1,0 +1,1 @@
+export { default as MilestonesScreen } from './screens/MilestonesScreen';
