@@ -46,6 +46,7 @@ export * from './snapshot/shard.js';
 export * from './snapshot/writeSnapshot.js';
 export * from './specialPlans/specialPlanActions.js';
 export * from './specialPlans/specialPlanQueries.js';
+export * from './statistics/statistics.js';
 export * from './streaks/milestones.js';
 export * from './streaks/streaks.js';
 export * from './sync/applySyncReply.js';

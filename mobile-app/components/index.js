@@ -62,5 +62,6 @@ export { default as AlertText } from './text/AlertText';
 export { default as AppText } from './text/AppText';
 export { default as CountUpText } from './text/CountUpText';
 export { default as Emoji } from './text/Emoji';
+export { FONT_FAMILY } from './text/fontFamily';
 export { default as Points } from './text/Points';
 export { default as SectionTitle } from './text/SectionTitle';

@@ -21,6 +21,7 @@ const DATE_PATTERNS = {
   dayMonthYear: { en: 'd MMM yyyy', zh: 'yyyy年M月d日' }, // 7 Jan 2027
   month: { en: 'MMMM', zh: 'M月' }, // January
   monthShort: { en: 'MMM', zh: 'M月' }, // Jan
+  monthNarrow: { en: 'MMMMM', zh: 'M' }, // J
   monthYear: { en: 'MMMM yyyy', zh: 'yyyy年M月' }, // January 2027
   year: { en: 'yyyy', zh: 'yyyy年' }, // 2027
 };

@@ -2,6 +2,7 @@
 import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Settings from 'lucide-react-native/icons/settings';
@@ -21,6 +22,7 @@ import {
   SettingsScreen,
   TabOrderScreen,
 } from '../../features/settings';
+import { StatisticsScreen } from '../../features/statistics';
 import { EditTagScreen, NewTagScreen, TagsScreen } from '../../features/tags';
 import { TodayScreen } from '../../features/today';
 import { WeekScreen } from '../../features/week';
@@ -41,6 +43,7 @@ const FOR_EVERYONE = { needsMember: true, isOpenToChildren: true };
 export const TAB_ROUTES = {
   Week: { path: 'week', screen: WeekScreen, icon: LayoutList, ...FOR_EVERYONE },
   Calendar: { path: 'calendar', screen: CalendarScreen, icon: CalendarDays, ...FOR_EVERYONE },
+  Statistics: { path: 'statistics', screen: StatisticsScreen, icon: ChartColumn, ...FOR_EVERYONE },
 };
 
 /** @type {Record<string, Route>} In the drawer's order. */

@@ -44,7 +44,7 @@ export default function CellLabel({ kind, text, tone }) {
 }
 
 const styles = StyleSheet.create({
-  holiday: { fontWeight: '600', letterSpacing: -0.35 },
+  holiday: { fontWeight: '600', letterSpacing: -0.5 },
   workday: {
     overflow: 'hidden',
     paddingHorizontal: SPACING.xs,

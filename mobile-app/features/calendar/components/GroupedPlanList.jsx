@@ -16,7 +16,7 @@ export default function GroupedPlanList({ planViews, grouping }) {
 
   function createTagSection(group) {
     const tag = group.tagPath.at(-1);
-    if (!tag) return { ...group, id: 'untagged', title: t('calendar.untagged') };
+    if (!tag) return { ...group, id: 'untagged', title: t('tags.noTag') };
     const title = group.tagPath.map(({ name }) => name).join(' › ');
     return { ...group, id: tag.id, title, color: tag.color };
   }

@@ -1,14 +1,13 @@
 import { findShiftedDate, getPeriodRange, isInRange } from '@plumjar/core';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, PeriodHeader, Sheet } from '../../../components';
+import { PeriodHeader, Sheet } from '../../../components';
 import { useDateFormat, useToday } from '../../../hooks';
 import PeriodPicker from './PeriodPicker';
 
 /**
- * A period's title, which opens a picker, with arrows and a button that returns to today.
+ * A period's title, which opens a picker, and arrows to the adjacent periods.
  * @param {{ period: object, onDateChange: (date: string) => void }} props `period` is a Period.
  */
 export default function PeriodNavigator({ period, onDateChange, style }) {
@@ -49,17 +48,6 @@ export default function PeriodNavigator({ period, onDateChange, style }) {
         onTitlePress={() => setIsPickerOpen(true)}
         onPrevious={previousDate && (() => showPeriod(previousDate))}
         onNext={nextDate && (() => showPeriod(nextDate))}
-        trailing={
-          date !== today && (
-            <IconButton
-              icon={CalendarCheck}
-              label={t('week.backToToday')}
-              variant="tinted"
-              tone="primary"
-              onPress={() => onDateChange(today)}
-            />
-          )
-        }
         style={style}
       />
       <Sheet

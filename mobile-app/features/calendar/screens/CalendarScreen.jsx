@@ -8,16 +8,16 @@ import CalendarGrid from '../components/CalendarGrid';
 import CalendarOptionsButton from '../components/CalendarOptionsButton';
 import PeriodNavigator from '../components/PeriodNavigator';
 import PeriodSwipeArea from '../components/PeriodSwipeArea';
-import PeriodUnitControl from '../components/PeriodUnitControl';
+import PeriodToolbar from '../components/PeriodToolbar';
 import SelectedDay from '../components/SelectedDay';
-import { useSelectedDate } from '../hooks/useSelectedDate';
+import { useDateParam } from '../hooks/useDateParam';
 
 const CALENDAR_UNITS = ['month', 'week'];
 
 export default function CalendarScreen() {
   const { isTablet } = useLayout();
   const [unit, setUnit] = useState('month');
-  const [date, selectDate] = useSelectedDate();
+  const [date, selectDate] = useDateParam('date');
   const memberId = useActiveMember().id;
   const period = { unit, date, weekStart: useSetting('weekStart') };
 
@@ -26,15 +26,13 @@ export default function CalendarScreen() {
       <View style={[styles.stack, isTablet && styles.columns]}>
         <View style={[styles.stack, isTablet && styles.gridColumn]}>
           <PeriodNavigator period={period} onDateChange={selectDate} />
-          <View style={styles.controls}>
-            <PeriodUnitControl
-              units={CALENDAR_UNITS}
-              value={unit}
-              onChange={setUnit}
-              style={styles.unitControl}
-            />
-            <CalendarOptionsButton />
-          </View>
+          <PeriodToolbar
+            period={period}
+            units={CALENDAR_UNITS}
+            onUnitChange={setUnit}
+            onDateChange={selectDate}
+            trailing={<CalendarOptionsButton />}
+          />
           <PeriodSwipeArea period={period} onDateChange={selectDate}>
             <CalendarGrid memberId={memberId} period={period} onSelect={selectDate} />
           </PeriodSwipeArea>
@@ -52,6 +50,4 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
   gridColumn: { flex: 3 },
   dayColumn: { flex: 2 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  unitControl: { flex: 1 },
 });

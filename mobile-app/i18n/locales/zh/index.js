@@ -15,6 +15,7 @@ export { default as routes } from './routes.json';
 export { default as schemes } from './schemes.json';
 export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';
+export { default as statistics } from './statistics.json';
 export { default as tags } from './tags.json';
 export { default as today } from './today.json';
 export { default as validation } from './validation.json';

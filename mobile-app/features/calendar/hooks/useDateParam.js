@@ -4,17 +4,17 @@ import { useCallback, useEffect } from 'react';
 import { useToday } from '../../../hooks';
 
 /**
- * Returns `[date, selectDate]`, backed by the tab's `date` parameter. Today is stored as no
+ * Returns `[date, selectDate]`, backed by a parameter of the tab. Today is stored as no
  * parameter, so that the selection moves on at midnight. Pressing the focused tab selects today.
  */
-export function useSelectedDate() {
+export function useDateParam(paramName) {
   const navigation = useNavigation();
-  const dateParam = useRoute().params?.date;
+  const dateParam = useRoute().params?.[paramName];
   const today = useToday();
 
   const selectDate = useCallback(
-    (date) => navigation.setParams({ date: date === today ? undefined : date }),
-    [navigation, today],
+    (date) => navigation.setParams({ [paramName]: date === today ? undefined : date }),
+    [navigation, paramName, today],
   );
 
   useEffect(() => {
