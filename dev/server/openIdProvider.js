@@ -1,7 +1,9 @@
 // A local OpenID provider. oauth2-mock-server supplies discovery, keys and the code flow with PKCE.
 // This file adds a login page, and the id_token response that Apple and Google give a browser.
 import { hash } from 'node:crypto';
-import { Events, HttpServer, OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { Events, OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
 import { renderLoginPage } from './loginPage.js';
 
 export const DEV_CLIENT_ID = 'plumjar-dev';
@@ -59,8 +61,15 @@ export async function startOpenIdProvider({ host, port }) {
   const service = new OAuth2Service(issuer);
   applyLoginsToCodeFlow(service);
 
-  const server = new HttpServer((request, response) => handleRequest(service, request, response));
-  await server.start(port, host);
+  const server = createServer((request, response) => handleRequest(service, request, response));
+  await once(server.listen(port, host), 'listening');
   issuer.url = `http://${host}:${server.address().port}`;
-  return { url: issuer.url, close: () => server.stop() };
+  return {
+    url: issuer.url,
+    async close() {
+      // A browser keeps spare connections open, which would hold close() up.
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
 }

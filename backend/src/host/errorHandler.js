@@ -19,6 +19,8 @@ export function handleError(error, request, reply) {
   const { statusCode, code, message } = toHttpError(error, request);
   if (statusCode >= 500) request.log.error({ err: error.cause ?? error }, message);
   if (statusCode === 401) reply.header('www-authenticate', 'Bearer');
+  // Fastify would close the connection, and a client still uploading would miss the reply.
+  if (statusCode === 413) reply.removeHeader('connection');
   if (statusCode === 503) reply.header('retry-after', UNAVAILABLE_RETRY_SECONDS);
   return reply.code(statusCode).send({ code, message });
 }

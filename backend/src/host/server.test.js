@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { MAX_SYNC_REQUEST_BYTES } from '@plumjar/core';
 import { createScratchDatabase, startTokenIssuer } from '../../testing/index.js';
 import { createServer } from './server.js';
 
@@ -24,8 +23,8 @@ async function createSessionHeaders(server) {
   return { authorization: `Bearer ${response.json().token}` };
 }
 
-const postSync = (server, headers, body = {}) =>
-  server.inject({ method: 'POST', url: '/sync', headers, body });
+const postSync = (server, headers) =>
+  server.inject({ method: 'POST', url: '/sync', headers, body: {} });
 
 /** Sends one request for each item of `headerSets`, in order. */
 async function listSyncStatuses(server, headerSets) {
@@ -56,14 +55,6 @@ test('a preflight allows listed origins only', async (context) => {
   }
   assert.equal(await getAllowedOrigin(APP_ORIGIN), APP_ORIGIN);
   assert.equal(await getAllowedOrigin('https://other.example.com'), undefined);
-});
-
-test('a body over the size limit gets 413 with the limit', async (context) => {
-  const server = await createInstance(context);
-  const body = { padding: 'x'.repeat(MAX_SYNC_REQUEST_BYTES) };
-  const response = await postSync(server, await createSessionHeaders(server), body);
-  assert.equal(response.statusCode, 413);
-  assert.equal(response.json().message, 'body: expected at most 2097152 bytes');
 });
 
 test('a 429 carries a Retry-After that a browser can read', async (context) => {

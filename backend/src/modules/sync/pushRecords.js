@@ -1,13 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import {
-  collectSubjectIds,
-  flattenRecordSet,
-  getSubjectId,
-  indexBy,
-  mergeRecords,
-  validateRecordSet,
-} from '@plumjar/core';
+import { collectSubjectIds, flattenRecordSet, getSubjectId, mergeRecords } from '@plumjar/core';
 import { appendCommit } from './historyRepository.js';
 import { findRelatedRecords, upsertRows } from './recordRepository.js';
 
@@ -41,33 +33,21 @@ function loadStoredRecords(connection, accountId, incoming) {
   return findRelatedRecords(connection, accountId, { ids, subjectIds });
 }
 
-/** Separates the rows that the sender holds already from those that it must be sent. */
-function createRows(changes, { accepted, corrections }) {
-  const sentRecordsById = indexBy(Object.values(changes).flat(), (record) => record?.id);
-  const unchangedRows = [];
-  const alteredRows = [];
-  for (const entry of flattenRecordSet(accepted)) {
-    const isUnchanged = isDeepStrictEqual(entry.record, sentRecordsById.get(entry.record.id));
-    (isUnchanged ? unchangedRows : alteredRows).push(toRow(entry));
-  }
-  const correctionRows = flattenRecordSet({ ledgerEntries: corrections }).map(toRow);
-  return { unchangedRows, replyRows: [...alteredRows, ...correctionRows] };
-}
-
 /**
- * Validates, merges and stores `changes` as one commit. The caller holds the account's row lock.
+ * Merges and stores the request's records as one commit. The caller holds the account's row lock.
  * @param {import('./cursor.js').Cursor} head
+ * @param {import('./syncRequest.js').SyncRequest} request
  * @returns {Promise<PushResult>}
  */
-export async function pushRecords(connection, accountId, head, changes) {
-  const validation = validateRecordSet(changes);
-  const stored = await loadStoredRecords(connection, accountId, validation.records);
+export async function pushRecords(connection, accountId, head, { records, unchangedRecords }) {
+  const stored = await loadStoredRecords(connection, accountId, records);
   const context = { now: new Date().toISOString(), createId: randomUUID };
-  const merge = mergeRecords(stored, validation.records, context);
-  const rejected = [...validation.rejected, ...merge.rejected];
+  const { accepted, corrections, rejected } = mergeRecords(stored, records, context);
+  const entries = [accepted, { ledgerEntries: corrections }].flatMap(flattenRecordSet);
 
   // Unchanged rows are numbered first, so that the sender's cursor can skip them.
-  const { unchangedRows, replyRows } = createRows(changes, merge);
+  const unchangedRows = entries.filter(({ record }) => unchangedRecords.has(record)).map(toRow);
+  const replyRows = entries.filter(({ record }) => !unchangedRecords.has(record)).map(toRow);
   const rows = [...unchangedRows, ...replyRows];
   if (rows.length === 0) return { head, fragments: [], rejected };
 

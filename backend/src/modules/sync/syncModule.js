@@ -1,6 +1,7 @@
 import { MAX_SYNC_REQUEST_BYTES } from '@plumjar/core';
 import { requireSession } from '../auth/index.js';
-import { parseSyncRequest, serializeSyncReply } from './syncMessages.js';
+import { serializeSyncReply } from './syncReply.js';
+import { parseSyncRequest } from './syncRequest.js';
 import { syncAccount } from './syncService.js';
 
 export async function syncModule(server, { database }) {
@@ -11,6 +12,6 @@ export async function syncModule(server, { database }) {
     const result = await database.withConnection((connection) =>
       syncAccount(connection, request.session.accountId, parseSyncRequest(request.body)),
     );
-    return reply.type('application/json').send(serializeSyncReply(result));
+    return reply.type('application/json; charset=utf-8').send(serializeSyncReply(result));
   });
 }

@@ -21,21 +21,23 @@ function requireHistory(history) {
   return history;
 }
 
-async function applyPush(connection, accountId, cursor, changes) {
+async function applyPush(connection, accountId, request) {
+  const { cursor, records } = request;
   // A pull needs no lock: every row up to a committed head is committed too.
-  if (countRecords(changes) === 0) {
+  if (countRecords(records) === 0) {
     const history = requireHistory(await findHistory(connection, accountId, cursor));
     return { history, push: { head: history.head, fragments: [], rejected: [] } };
   }
   return connection.runTransaction(async () => {
     const history = requireHistory(await lockHistory(connection, accountId, cursor));
-    return { history, push: await pushRecords(connection, accountId, history.head, changes) };
+    return { history, push: await pushRecords(connection, accountId, history.head, request) };
   });
 }
 
 /** @returns {Promise<SyncResult>} */
-export async function syncAccount(connection, accountId, { cursor, changes }) {
-  const { history, push } = await applyPush(connection, accountId, cursor, changes);
+export async function syncAccount(connection, accountId, request) {
+  const { cursor } = request;
+  const { history, push } = await applyPush(connection, accountId, request);
   const isReset = !history.includesCursor && !isInitialCursor(cursor);
   const { fragments, sequence } = await pullPage(connection, accountId, {
     afterSequence: isReset ? 0 : cursor.sequence,
@@ -46,7 +48,7 @@ export async function syncAccount(connection, accountId, { cursor, changes }) {
     cursor: { sequence, commitId: push.head.commitId },
     fragments,
     hasMore: sequence < push.head.sequence,
-    rejected: push.rejected,
+    rejected: [...request.rejected, ...push.rejected],
     isReset,
   };
 }

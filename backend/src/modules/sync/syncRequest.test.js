@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { MAX_SYNC_RECORD_BYTES } from '@plumjar/core';
+import { MAX_SYNC_RECORD_BYTES, MAX_SYNC_REQUEST_BYTES } from '@plumjar/core';
 import { buildMember, buildPlan, buildPlans, startTestServer } from '../../../testing/index.js';
 
 const server = await startTestServer();
@@ -34,6 +34,16 @@ test('another content type gets 415', async () => {
   const client = await server.signIn();
   const options = { rawBody: '{}', headers: { 'content-type': 'text/plain' } };
   assert.equal((await client.sendRequest('POST', '/sync', options)).status, 415);
+});
+
+test('a body over the size limit gets 413 with the limit', async () => {
+  const client = await server.signIn();
+  for (const byteCount of [MAX_SYNC_REQUEST_BYTES + 1, MAX_SYNC_REQUEST_BYTES * 10]) {
+    const { status, body } = await client.sendRequest('POST', '/sync', {
+      rawBody: Buffer.alloc(byteCount),
+    });
+    assert.deepEqual([status, body.message], [413, 'body: expected at most 2097152 bytes']);
+  }
 });
 
 test('a request with 1,001 records gets 413 and stores none', async () => {
