@@ -45,6 +45,7 @@ export * from './snapshot/readSnapshot.js';
 export * from './snapshot/shard.js';
 export * from './snapshot/writeSnapshot.js';
 export * from './specialPlans/specialPlanActions.js';
+export * from './specialPlans/specialPlanDraft.js';
 export * from './specialPlans/specialPlanQueries.js';
 export * from './statistics/statistics.js';
 export * from './streaks/milestones.js';

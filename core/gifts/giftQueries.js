@@ -12,6 +12,9 @@ import {
 import { listRecords } from '../snapshot/shard.js';
 import { sumBy } from '../utils/collections.js';
 
+/** The balance that fills the jar while no gift is pinned. */
+const DEFAULT_JAR_CAPACITY = 100;
+
 /**
  * @typedef {object} GiftView
  * @property {object} gift
@@ -55,6 +58,29 @@ export function listGiftViews(snapshot, memberId) {
 export function findGiftView(snapshot, giftId) {
   const gift = findLiveRecord(snapshot, 'gifts', { id: giftId });
   return gift && findMember(snapshot, gift.memberId) ? createGiftView(snapshot, gift) : null;
+}
+
+/** Null if the gift has no photo or is deleted. */
+export function findGiftImageId(snapshot, giftId) {
+  return findLiveRecord(snapshot, 'gifts', { id: giftId })?.imageId ?? null;
+}
+
+/**
+ * @returns {{ balance: number, hasGifts: boolean, pinnedGiftView: GiftView | null, fillLevel: number }}
+ *   `fillLevel` is the balance as a share of the pinned gift's cost, from 0 to 1.
+ */
+export function getJarView(snapshot, memberId) {
+  const balance = getBalance(snapshot, memberId);
+  const gifts = listGifts(snapshot, memberId);
+  const pinnedGiftId = findGiftPin(snapshot, memberId)?.giftId;
+  const pinnedGift = gifts.find(({ id }) => id === pinnedGiftId);
+  const capacity = pinnedGift?.cost ?? DEFAULT_JAR_CAPACITY;
+  return {
+    balance,
+    hasGifts: gifts.length > 0,
+    pinnedGiftView: pinnedGift ? createGiftView(snapshot, pinnedGift) : null,
+    fillLevel: Math.min(1, Math.max(0, balance / capacity)),
+  };
 }
 
 /** @returns {{ redemptions: object[], hasMore: boolean }} The newest `limit`, cancelled ones too. */

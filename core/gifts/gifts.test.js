@@ -115,3 +115,22 @@ test('the history pages across months, newest first', () => {
     },
   );
 });
+
+for (const [balance, expectedLevel] of [
+  [-4, 0],
+  [10, 0.4],
+  [30, 1],
+]) {
+  test(`a balance of ${balance} fills the jar to ${expectedLevel} of a pinned 25-point gift`, () => {
+    const { family, gift } = createFamilyWithGift(balance);
+    family.runAction(core.setGiftPinned, { giftId: gift.id, isPinned: true });
+    assert.equal(core.getJarView(family.snapshot, family.memberId).fillLevel, expectedLevel);
+  });
+}
+
+test('the jar has no pinned gift once that gift is deleted', () => {
+  const { family, gift } = createFamilyWithGift(10);
+  family.runAction(core.setGiftPinned, { giftId: gift.id, isPinned: true });
+  family.runAction(core.deleteGift, { giftId: gift.id });
+  assert.equal(core.getJarView(family.snapshot, family.memberId).pinnedGiftView, null);
+});

@@ -7,6 +7,9 @@ import { findLiveRecord } from '../snapshot/readSnapshot.js';
 /** A newly picked image in a form: `{ mimeType, data }`, with base64 data. */
 export const newImageField = v.nullish(v.object(imageFields));
 
+/** Whether `base64` is valid image data of at most LIMITS.imageBytes. */
+export const fitsImageLimit = (base64) => v.is(imageFields.data, base64);
+
 export const toDataUri = ({ mimeType, data }) => `data:${mimeType};base64,${data}`;
 
 const findImage = (snapshot, imageId) =>

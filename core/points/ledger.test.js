@@ -56,3 +56,22 @@ test("a period's entries follow local days, not UTC ones", () => {
     [3],
   );
 });
+
+test('every entry type belongs to exactly one specific filter', () => {
+  const { all, ...specificFilters } = core.LEDGER_FILTERS;
+  assert.deepEqual(Object.values(specificFilters).flat().sort(), [...all].sort());
+});
+
+test('a typed minus of any kind overrides the default sign', () => {
+  for (const text of ['-5', ' −5', '－５']) {
+    assert.deepEqual(core.splitTypedSign(text, '+'), { sign: '-', magnitude: '5' });
+  }
+});
+
+test('text without a sign takes the default sign', () => {
+  assert.deepEqual(core.splitTypedSign('5', '-'), { sign: '-', magnitude: '5' });
+});
+
+test('an invalid adjustment previews as no change', () => {
+  assert.deepEqual(['-4', '+', '1.5', '100000'].map(core.parseAdjustmentDelta), [-4, 0, 0, 0]);
+});

@@ -1,8 +1,19 @@
 import { addDays, getMonthKey, toInstant } from '../dates/localDate.js';
 import { compareStrings } from '../records/ordering.js';
+import { LEDGER_TYPES } from '../records/schemas.js';
 import { getShard, listMemberShards, listMemberSummaries } from '../snapshot/readSnapshot.js';
 import { getMonthShardKey, listRecords } from '../snapshot/shard.js';
 import { groupBy, sumBy } from '../utils/collections.js';
+
+/** The entry types that each filter shows. A type and its reversal share a filter. */
+export const LEDGER_FILTERS = {
+  all: LEDGER_TYPES,
+  plans: ['planDone', 'planUndo'],
+  gifts: ['redeem', 'redeemCancel'],
+  penalties: ['planNotDone', 'notDoneUndo'],
+  specialPlans: ['specialAchieved', 'specialUndo'],
+  adjustments: ['manual'],
+};
 
 // The sort is stable, so entries of one millisecond keep the order in which they were written.
 const sortNewestFirst = (entries) =>

@@ -1,36 +1,8 @@
-import * as v from 'valibot';
 import { Refusal, parseDraft, requireRecord } from '../actions/Refusal.js';
 import { getMonthKey } from '../dates/localDate.js';
-import {
-  LIMITS,
-  createDateOrderCheck,
-  createListField,
-  createRequiredTextField,
-  createTypedIntegerField,
-  dateField,
-  emojiField,
-  idField,
-  quadrantField,
-} from '../records/fields.js';
 import { createRecord, deleteRecord, reviseIfChanged, reviseRecord } from '../records/revisions.js';
+import { specialPlanDraftSchema } from './specialPlanDraft.js';
 import { areAllItemsDone, listGoalItems } from './specialPlanQueries.js';
-
-export const specialPlanDraftSchema = v.pipe(
-  v.object({
-    title: createRequiredTextField(LIMITS.title),
-    emoji: emojiField,
-    startDate: dateField,
-    endDate: dateField,
-    tagId: v.nullish(idField),
-    quadrant: quadrantField,
-    points: createTypedIntegerField(0, LIMITS.points),
-    items: createListField(
-      v.object({ itemId: v.nullish(idField), text: createRequiredTextField(LIMITS.goalItemText) }),
-      LIMITS.goalItemCount,
-    ),
-  }),
-  createDateOrderCheck('startDate', 'endDate'),
-);
 
 const requireSpecialPlan = (snapshot, id) => requireRecord(snapshot, 'specialPlans', { id });
 

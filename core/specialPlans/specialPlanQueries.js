@@ -1,4 +1,5 @@
 // A special plan's status is derived from its items and dates, never stored.
+import { MIN_DATE } from '../dates/localDate.js';
 import { findMember } from '../members/memberQueries.js';
 import { compareByCreation, compareByOrder, compareStrings } from '../records/ordering.js';
 import { findLiveRecord, listFamilyRecords } from '../snapshot/readSnapshot.js';
@@ -12,6 +13,8 @@ import { groupBy, memoizeByIdentity } from '../utils/collections.js';
  * @property {'active' | 'achieved' | 'expired'} status
  * @property {string | null} achievedAt
  */
+
+export const SPECIAL_PLAN_STATUSES = ['active', 'achieved', 'expired'];
 
 const groupItemsByPlan = memoizeByIdentity((goalItems) => {
   const groups = groupBy(goalItems, ({ specialPlanId }) => specialPlanId);
@@ -43,9 +46,9 @@ function createSpecialPlanView(snapshot, specialPlan, today) {
 }
 
 /** @returns {SpecialPlanView[]} The nearest end date first. */
-export function listSpecialPlanViews(snapshot, { memberId, today }) {
+export function listSpecialPlanViews(snapshot, { memberId, today, minEndDate = MIN_DATE }) {
   return listFamilyRecords(snapshot, 'specialPlans')
-    .filter((specialPlan) => specialPlan.memberId === memberId)
+    .filter((specialPlan) => specialPlan.memberId === memberId && specialPlan.endDate >= minEndDate)
     .sort(
       (left, right) =>
         compareStrings(left.endDate, right.endDate) || compareByCreation(left, right),
@@ -54,9 +57,23 @@ export function listSpecialPlanViews(snapshot, { memberId, today }) {
 }
 
 export function listActiveSpecialPlanViews(snapshot, { memberId, today }) {
-  return listSpecialPlanViews(snapshot, { memberId, today }).filter(
+  return listSpecialPlanViews(snapshot, { memberId, today, minEndDate: today }).filter(
     ({ status }) => status === 'active',
   );
+}
+
+/**
+ * The first `limit` plans with `status`: active ones by nearest end date, the others by latest.
+ * @returns {{ views: SpecialPlanView[], hasMore: boolean }}
+ */
+export function getSpecialPlanPage(snapshot, { status, limit, ...filter }) {
+  const views =
+    status === 'active'
+      ? listActiveSpecialPlanViews(snapshot, filter)
+      : listSpecialPlanViews(snapshot, filter)
+          .filter((view) => view.status === status)
+          .reverse();
+  return { views: views.slice(0, limit), hasMore: views.length > limit };
 }
 
 /** @returns {SpecialPlanView | null} */

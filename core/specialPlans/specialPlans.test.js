@@ -102,3 +102,36 @@ test('an expired plan still pays when it is finished', () => {
   setItemDone(goalItems[2], true);
   assert.equal(family.getBalance(), 20);
 });
+
+test('a blank new item is dropped, so an achieved plan stays achieved', () => {
+  const { family, specialPlanId, draft, getStatus } = createGoal(3, 3);
+  const items = [...draft.items, { itemId: null, text: ' ' }];
+  family.runAction(core.updateSpecialPlan, { specialPlanId, draft: { ...draft, items } });
+  assert.equal(getStatus(), 'achieved');
+});
+
+test('a stored item with blank text is refused', () => {
+  const { family, specialPlanId, draft } = createGoal(0, 1);
+  const items = [{ ...draft.items[0], text: '' }];
+  const { refusal } = family.tryAction(core.updateSpecialPlan, {
+    specialPlanId,
+    draft: { ...draft, items },
+  });
+  assert.equal(refusal.params.field, 'items.0.text');
+});
+
+test('a page of expired plans starts with the latest end date', () => {
+  const { family, draft } = createGoal(0, 0);
+  const { memberId } = family;
+  family.runAction(core.createSpecialPlan, {
+    memberId,
+    draft: { ...draft, endDate: '2027-01-09' },
+  });
+  const filter = { memberId, today: '2027-02-01', status: 'expired', limit: 1 };
+  const { views, hasMore } = core.getSpecialPlanPage(family.snapshot, filter);
+  assert.deepEqual(
+    views.map(({ specialPlan }) => specialPlan.endDate),
+    ['2027-01-09'],
+  );
+  assert.equal(hasMore, true);
+});

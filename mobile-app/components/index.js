@@ -42,6 +42,7 @@ export { default as NumberField } from './forms/NumberField';
 export { default as TextField } from './forms/TextField';
 export { default as TimeField } from './forms/TimeField';
 export { default as WeekdayPicker } from './forms/WeekdayPicker';
+export { default as ActionHeading } from './layout/ActionHeading';
 export { default as Card } from './layout/Card';
 export { default as KeyboardSafeView } from './layout/KeyboardSafeView';
 export { default as PeriodHeader } from './layout/PeriodHeader';

@@ -12,5 +12,6 @@ export { useFirstResult } from './useFirstResult';
 export { useGoBack } from './useGoBack';
 export { useLayout } from './useLayout';
 export { useOpenMainScreen } from './useOpenMainScreen';
+export { usePagedQuery } from './usePagedQuery';
 export { useSetting, useUpdateSettings } from './useSettings';
 export { useTheme } from './useTheme';

@@ -2,6 +2,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { biometrics } from './biometrics';
+import { imagePicker } from './imagePicker';
 import { acquireStorageLock } from './storageLock';
 
 /** @returns {import('../services/interfaces.js').Services} */
@@ -11,6 +12,7 @@ export function createPlatformServices() {
     biometrics,
     createId: randomUUID,
     getCurrentTime: () => new Date(),
+    imagePicker,
     storage: createAsyncStorage('plumjar'),
   };
 }

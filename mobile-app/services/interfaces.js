@@ -23,6 +23,7 @@
  * @property {import('./biometrics.js').Biometrics} biometrics
  * @property {() => string} createId Returns a random UUID.
  * @property {() => Date} getCurrentTime
+ * @property {import('./imagePicker.js').ImagePicker} imagePicker
  * @property {KeyValueStorage} storage
  */
 

@@ -3,13 +3,18 @@ import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Gift from 'lucide-react-native/icons/gift';
 import House from 'lucide-react-native/icons/house';
 import LayoutList from 'lucide-react-native/icons/layout-list';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
+import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
 import { CalendarScreen } from '../../features/calendar';
 import { ExcuseEditorScreen, ExcusesScreen } from '../../features/excuses';
+import { GiftEditorScreen, GiftsScreen } from '../../features/gifts';
+import { AdjustPointsScreen, LedgerScreen } from '../../features/ledger';
 import { MemberEditorScreen, MembersScreen } from '../../features/members';
 import { MilestonesScreen } from '../../features/milestones';
 import { ParentLockScreen } from '../../features/parentLock';
@@ -22,6 +27,11 @@ import {
   SettingsScreen,
   TabOrderScreen,
 } from '../../features/settings';
+import {
+  SpecialPlanDetailScreen,
+  SpecialPlanEditorScreen,
+  SpecialPlansScreen,
+} from '../../features/specialPlans';
 import { StatisticsScreen } from '../../features/statistics';
 import { EditTagScreen, NewTagScreen, TagsScreen } from '../../features/tags';
 import { TodayScreen } from '../../features/today';
@@ -43,12 +53,27 @@ const FOR_EVERYONE = { needsMember: true, isOpenToChildren: true };
 export const TAB_ROUTES = {
   Week: { path: 'week', screen: WeekScreen, icon: LayoutList, ...FOR_EVERYONE },
   Calendar: { path: 'calendar', screen: CalendarScreen, icon: CalendarDays, ...FOR_EVERYONE },
+  Gifts: { path: 'gifts', screen: GiftsScreen, icon: Gift, ...FOR_EVERYONE },
   Statistics: { path: 'statistics', screen: StatisticsScreen, icon: ChartColumn, ...FOR_EVERYONE },
 };
 
 /** @type {Record<string, Route>} In the drawer's order. */
 export const DRAWER_ROUTES = {
   Today: { path: 'today', screen: TodayScreen, icon: House, group: 'family', ...FOR_EVERYONE },
+  SpecialPlans: {
+    path: 'special-plans',
+    screen: SpecialPlansScreen,
+    icon: Target,
+    group: 'family',
+    ...FOR_EVERYONE,
+  },
+  Ledger: {
+    path: 'ledger',
+    screen: LedgerScreen,
+    icon: ScrollText,
+    group: 'family',
+    ...FOR_EVERYONE,
+  },
   Milestones: {
     path: 'milestones',
     screen: MilestonesScreen,
@@ -70,14 +95,23 @@ export const DRAWER_ROUTES = {
 
 /** @type {Record<string, Route>} In alphabetical order. */
 export const STACK_ROUTES = {
+  AdjustPoints: { path: 'ledger/adjust', screen: AdjustPointsScreen, needsMember: true },
   Colors: { path: 'settings/colors', screen: ColorsScreen },
   CustomColor: { path: 'settings/colors/custom', screen: CustomColorScreen },
+  EditGift: { path: 'gifts/:giftId', screen: GiftEditorScreen, needsMember: true },
   EditMember: { path: 'members/:memberId', screen: MemberEditorScreen },
   EditPlan: { path: 'plans/:memberId/:homeMonth/:id/edit', screen: EditPlanScreen },
+  EditSpecialPlan: {
+    path: 'special-plans/:specialPlanId/edit',
+    screen: SpecialPlanEditorScreen,
+    needsMember: true,
+  },
   EditTag: { path: 'tags/:tagId', screen: EditTagScreen },
   NewExcuse: { path: 'excuses/new', screen: ExcuseEditorScreen, needsMember: true },
+  NewGift: { path: 'gifts/new', screen: GiftEditorScreen, needsMember: true },
   NewMember: { path: 'members/new', screen: MemberEditorScreen },
   NewPlan: { path: 'plans/new', screen: NewPlanScreen, needsMember: true },
+  NewSpecialPlan: { path: 'special-plans/new', screen: SpecialPlanEditorScreen, needsMember: true },
   NewTag: { path: 'tags/new', screen: NewTagScreen },
   ParentLock: { path: 'settings/lock', screen: ParentLockScreen },
   PlanDetail: {
@@ -87,5 +121,10 @@ export const STACK_ROUTES = {
   },
   Plus: { path: 'plus', screen: PlusScreen },
   Privacy: { path: 'settings/privacy', screen: PrivacyScreen },
+  SpecialPlanDetail: {
+    path: 'special-plans/:specialPlanId',
+    screen: SpecialPlanDetailScreen,
+    ...FOR_EVERYONE,
+  },
   TabOrder: { path: 'settings/tabs', screen: TabOrderScreen },
 };

@@ -1,23 +1,29 @@
+import { AVATAR_TYPES } from '@plumjar/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Card,
-  ColorSwatches,
-  EmojiGrid,
-  Field,
-  SegmentedControl,
-  TextField,
-} from '../../../components';
+import { Avatar, Card, ColorSwatches, EmojiGrid, Field, TextField } from '../../../components';
 import { AVATAR_EMOJI, SIZES } from '../../../constants';
+import { PhotoField, usePhotoUri } from '../../photos';
+import AvatarTypeField from './AvatarTypeField';
 
-const AVATAR_TYPES = ['emoji', 'color'];
+/** A photo avatar without a photo is saved as a colour avatar, so it is previewed as one. */
+function createAvatarPreview({ name, avatarType, emoji, color }, photoUri) {
+  const avatarValue = { emoji, color, image: photoUri }[avatarType];
+  return avatarValue
+    ? { name, avatarType, avatarValue }
+    : { name, avatarType: 'color', avatarValue: color };
+}
 
 /** The name and avatar fields, shared by first run and the member editor. */
-export default function MemberFields({ control, emojiOptions = AVATAR_EMOJI }) {
+export default function MemberFields({
+  control,
+  storedImageId,
+  avatarTypes = AVATAR_TYPES,
+  emojiOptions = AVATAR_EMOJI,
+}) {
   const { t } = useTranslation();
   const draft = useWatch({ control });
-  const preview = { ...draft, avatarValue: draft[draft.avatarType] };
+  const preview = createAvatarPreview(draft, usePhotoUri(draft.newImage, storedImageId));
 
   return (
     <Card>
@@ -33,10 +39,18 @@ export default function MemberFields({ control, emojiOptions = AVATAR_EMOJI }) {
       <Field
         control={control}
         name="avatarType"
-        component={SegmentedControl}
-        label={t('members.avatar')}
-        options={AVATAR_TYPES.map((value) => ({ value, label: t(`members.avatarTypes.${value}`) }))}
+        component={AvatarTypeField}
+        avatarTypes={avatarTypes}
+        hasStoredPhoto={Boolean(storedImageId)}
       />
+      {draft.avatarType === 'image' && (
+        <Field
+          control={control}
+          name="newImage"
+          component={PhotoField}
+          storedImageId={storedImageId}
+        />
+      )}
       {draft.avatarType === 'emoji' && (
         <Field
           control={control}

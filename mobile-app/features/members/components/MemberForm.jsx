@@ -1,4 +1,10 @@
-import { archiveMember, createMember, deleteMember, updateMember } from '@plumjar/core';
+import {
+  archiveMember,
+  createMember,
+  deleteMember,
+  getAvatarImageId,
+  updateMember,
+} from '@plumjar/core';
 import Archive from 'lucide-react-native/icons/archive';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
@@ -44,7 +50,7 @@ export default function MemberForm({ member }) {
       title={member ? t('members.editTitle') : t('members.newTitle')}
       onSave={handleSubmit(member ? handleUpdate : handleCreate)}
     >
-      <MemberFields control={control} />
+      <MemberFields control={control} storedImageId={getAvatarImageId(member)} />
       <Card isList>
         <Field
           control={control}

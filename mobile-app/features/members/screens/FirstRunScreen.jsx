@@ -12,6 +12,7 @@ import {
 import MemberFields from '../components/MemberFields';
 import { useMemberForm } from '../hooks/useMemberForm';
 
+const FIRST_RUN_AVATAR_TYPES = ['emoji', 'color'];
 const FIRST_RUN_EMOJI = AVATAR_EMOJI.slice(0, 12);
 
 /** Stands in for every screen that needs a member, until there is one. */
@@ -52,7 +53,11 @@ export default function FirstRunScreen() {
         <AppText role="heading" aria-level={2} variant="heading" isCentered>
           {t('members.emptyTitle')}
         </AppText>
-        <MemberFields control={control} emojiOptions={FIRST_RUN_EMOJI} />
+        <MemberFields
+          control={control}
+          avatarTypes={FIRST_RUN_AVATAR_TYPES}
+          emojiOptions={FIRST_RUN_EMOJI}
+        />
         {hasArchivedMembers && (
           <Button variant="text" label={t('members.showArchived')} onPress={handleArchivePress} />
         )}

@@ -5,6 +5,7 @@ import { Skeleton } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useFamilyQuery, useLayout, useToday } from '../../../hooks';
 import { DayCard, EndingSeriesBanner } from '../../plans';
+import { SpecialPlanSection } from '../../specialPlans';
 import { useDayScroll } from '../hooks/useDayScroll';
 
 const MIN_COLUMN_WIDTH = 270;
@@ -14,7 +15,7 @@ const CELL_PADDING = SPACING.md / 2;
 const hasPlansInRange = (snapshot, filter) => listPlanViews(snapshot, filter).length > 0;
 
 /** One member's week: a column of day cards on a phone, a grid on a tablet. */
-function WeekPage({ ref, memberId, firstDate, initialDate }) {
+function WeekPage({ ref, memberId, firstDate, initialDate, showsSpecialPlans }) {
   const { width, textScale, isTablet, tabBarClearance } = useLayout();
   const { scrollRef, scrollToDate, handleDayLayout } = useDayScroll(initialDate);
   const range = { from: firstDate, to: addDays(firstDate, 6) };
@@ -46,6 +47,7 @@ function WeekPage({ ref, memberId, firstDate, initialDate }) {
         </View>
       ))}
       {isCurrentWeek && <EndingSeriesBanner memberId={memberId} style={styles.footer} />}
+      {showsSpecialPlans && <SpecialPlanSection memberId={memberId} style={cellStyle} />}
     </ScrollView>
   );
 }

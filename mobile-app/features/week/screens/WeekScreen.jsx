@@ -4,13 +4,17 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '../../../components';
 import { useActiveMember, useFeatureGate, useLayout, useSetting, useToday } from '../../../hooks';
 import { MemberBar } from '../../members';
+import { SpecialPlanStrip } from '../../specialPlans';
 import DayRings from '../components/DayRings';
 import WeekCarousel from '../components/WeekCarousel';
 import WeekHeader from '../components/WeekHeader';
 import WeekPage from '../components/WeekPage';
 
+/** In a shorter window, at text scale 1, the strip would leave too little room for the day cards. */
+const MIN_HEIGHT_FOR_STRIP = 720;
+
 export default function WeekScreen({ navigation }) {
-  const { isTablet } = useLayout();
+  const { height, textScale, isTablet } = useLayout();
   const [weekOffset, setWeekOffset] = useState(0);
   const pageRef = useRef(null);
   const memberId = useActiveMember().id;
@@ -18,6 +22,7 @@ export default function WeekScreen({ navigation }) {
   const currentWeek = getWeekRange(today, useSetting('weekStart'));
   const requestFeature = useFeatureGate();
 
+  const showsStrip = !isTablet && height / textScale >= MIN_HEIGHT_FOR_STRIP;
   const getFirstDate = (offset) => addDays(currentWeek.from, offset * 7);
 
   useEffect(() => {
@@ -44,6 +49,7 @@ export default function WeekScreen({ navigation }) {
         memberId={memberId}
         firstDate={firstDate}
         initialDate={today}
+        showsSpecialPlans={!showsStrip}
       />
     );
   }
@@ -70,6 +76,7 @@ export default function WeekScreen({ navigation }) {
               firstDate={getFirstDate(weekOffset)}
               onDatePress={(date) => pageRef.current?.scrollToDate(date)}
             />
+            {showsStrip && <SpecialPlanStrip key={memberId} memberId={memberId} />}
           </>
         )
       }

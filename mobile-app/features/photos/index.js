@@ -1,0 +1,2 @@
+export { default as PhotoField } from './components/PhotoField';
+export { usePhotoUri } from './hooks/usePhotoUri';

@@ -1,0 +1,51 @@
+// The system's photo picker runs outside the app, so it needs no permission request.
+import { LIMITS, fitsImageLimit } from '@plumjar/core';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+/** Side lengths in pixels, tried in order. The last one fits the limit even uncompressed. */
+const OUTPUT_SIZES = [384, 256, 120];
+// JPEG would turn a transparent background black.
+const SAVE_OPTIONS = { format: SaveFormat.WEBP, compress: 0.8, base64: true };
+
+function getCenterSquare({ width, height }) {
+  const size = Math.min(width, height);
+  return {
+    originX: Math.floor((width - size) / 2),
+    originY: Math.floor((height - size) / 2),
+    width: size,
+    height: size,
+  };
+}
+
+/** Passes the rendered image to `readImage`, then frees the native bitmaps. */
+async function withRenderedImage(context, readImage) {
+  const image = await context.renderAsync();
+  try {
+    return await readImage(image);
+  } finally {
+    image.release();
+    context.release();
+  }
+}
+
+async function shrinkImage(sourceImage) {
+  for (const size of OUTPUT_SIZES) {
+    const context = ImageManipulator.manipulate(sourceImage)
+      .crop(getCenterSquare(sourceImage))
+      .resize({ width: size, height: size });
+    const { base64 } = await withRenderedImage(context, (image) => image.saveAsync(SAVE_OPTIONS));
+    if (fitsImageLimit(base64)) return { mimeType: 'image/webp', data: base64 };
+  }
+  throw new Error(`Encoded image exceeds ${LIMITS.imageBytes} bytes at every output size`);
+}
+
+/** @type {import('../services/imagePicker.js').ImagePicker} */
+export const imagePicker = {
+  async pickImage() {
+    const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
+    if (canceled) return null;
+    // The asset's own width and height may be 0, so the crop uses those of the decoded image.
+    return withRenderedImage(ImageManipulator.manipulate(assets[0].uri), shrinkImage);
+  },
+};
