@@ -99,6 +99,11 @@ export class TestFamily {
     return this.runAction(core.redeemGift, input).redemptions[0];
   }
 
+  addExcuse({ from = this.today, to = from, ...fields } = {}) {
+    const draft = { memberIds: [this.memberId], from, to, ...fields };
+    return this.runAction(core.createExcuses, { draft }).excuses[0];
+  }
+
   addTag(name, parentId = null) {
     return this.runAction(core.createTag, { draft: { name, color: '#3498DB', parentId } }).tags[0];
   }

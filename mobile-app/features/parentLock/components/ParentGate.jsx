@@ -3,8 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button, EmptyState, ScreenCover } from '../../../components';
-import { useGoBack, useIsLocked } from '../../../hooks';
+import { useGoBack } from '../../../hooks';
 import { useStores } from '../../../services/AppContext';
 
 /**
@@ -16,7 +17,7 @@ export default function ParentGate({ children }) {
   const { lockStore } = useStores();
   const goBack = useGoBack();
   const isFocused = useIsFocused();
-  const isLocked = useIsLocked();
+  const { isLocked, isPromptOpen } = useStore(lockStore);
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
   if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
 
@@ -46,15 +47,17 @@ export default function ParentGate({ children }) {
       </View>
       {isLocked && isFocused && (
         <ScreenCover label={t('parentLock.coverTitle')} onRequestClose={goBack}>
-          <EmptyState
-            icon={Lock}
-            title={t('parentLock.coverTitle')}
-            message={t('parentLock.coverMessage')}
-            actionLabel={t('parentLock.unlock')}
-            onAction={lockStore.requestUnlock}
-          >
-            <Button variant="text" label={t('common.back')} onPress={goBack} />
-          </EmptyState>
+          {!isPromptOpen && (
+            <EmptyState
+              icon={Lock}
+              title={t('parentLock.coverTitle')}
+              message={t('parentLock.coverMessage')}
+              actionLabel={t('parentLock.unlock')}
+              onAction={lockStore.requestUnlock}
+            >
+              <Button variant="text" label={t('common.back')} onPress={goBack} />
+            </EmptyState>
+          )}
         </ScreenCover>
       )}
     </>

@@ -21,5 +21,11 @@ export default function PlanList({ planViews }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingTop: SPACING.xs },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 10,
+    paddingTop: SPACING.xs,
+    marginBottom: -SPACING.xs,
+  },
 });
