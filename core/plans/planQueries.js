@@ -24,7 +24,8 @@ function compareBySchedule({ plan: left }, { plan: right }) {
 
 function markExcused(snapshot, view) {
   const isOnExcusedDay = view.status === 'pending' && findExcuse(snapshot, view.plan) !== null;
-  return { ...view, isExcused: view.isSkipped || isOnExcusedDay };
+  // The spread goes last: on V8, a key added after a spread makes reads of the result much slower.
+  return { isExcused: view.isSkipped || isOnExcusedDay, ...view };
 }
 
 /** @returns {import('./planView.js').PlanView[]} By date and time; untimed plans end each day. */
