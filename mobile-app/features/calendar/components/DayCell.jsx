@@ -68,7 +68,7 @@ function DayCell({
         style={[
           styles.background,
           isInPeriod && holiday?.kind === 'holiday' && { backgroundColor: colors.dangerTint },
-          isSelected && { backgroundColor: colors.primary },
+          isSelected && [styles.selectedBackground, { backgroundColor: colors.primary }],
           isToday && { borderColor: colors.primary },
         ]}
       />
@@ -118,5 +118,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: CELL_RADIUS,
   },
+  // A holiday label can be as wide as the cell, and is unreadable outside the selection's fill.
+  selectedBackground: { inset: 0 },
   dots: { height: DOT_SIZE, flexDirection: 'row', gap: SPACING.xxs, marginTop: 1 },
 });
