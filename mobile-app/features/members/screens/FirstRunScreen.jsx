@@ -10,6 +10,7 @@ import {
   useOpenMainScreen,
 } from '../../../hooks';
 import MemberFields from '../components/MemberFields';
+import ReturningUserButton from '../components/ReturningUserButton';
 import { useMemberForm } from '../hooks/useMemberForm';
 
 const FIRST_RUN_AVATAR_TYPES = ['emoji', 'color'];
@@ -33,12 +34,15 @@ export default function FirstRunScreen() {
       <Screen
         contentStyle={styles.content}
         footer={
-          <Button
-            size="large"
-            label={t('members.getStarted')}
-            isBusy={isSaving}
-            onPress={handleStart}
-          />
+          <>
+            <Button
+              size="large"
+              label={t('members.getStarted')}
+              isBusy={isSaving}
+              onPress={handleStart}
+            />
+            <ReturningUserButton />
+          </>
         }
       >
         <View style={styles.welcome}>

@@ -1,0 +1,1 @@
+export { discardReplacedCopy, readReplacedCopy } from './services/replacedCopy';
