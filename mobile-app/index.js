@@ -1,8 +1,9 @@
 // The production entry point.
 import { registerRootComponent } from 'expo';
 import App from './app/App';
-import { createPlatformServices } from './platform';
+import { createPlatformServices, registerWidgetTask } from './platform';
 
 const services = createPlatformServices();
 
+registerWidgetTask();
 registerRootComponent(() => <App services={services} />);

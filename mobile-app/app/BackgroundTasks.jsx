@@ -1,9 +1,14 @@
 import { useEntitlementRefresh } from '../features/plus';
+import { useReminderScheduling, useReminderTaps } from '../features/reminders';
+import { useWidgetUpdates } from '../features/widgets';
 import { useClockRefresh } from './useClockRefresh';
 
 /** Runs what follows the stores for as long as the app is open. It renders nothing. */
 export default function BackgroundTasks() {
   useClockRefresh();
   useEntitlementRefresh();
+  useReminderScheduling();
+  useReminderTaps();
+  useWidgetUpdates();
   return null;
 }

@@ -1,6 +1,7 @@
 export { reportSaveFailure } from './reportSaveFailure';
 export { useActiveMember } from './useActiveMember';
 export { useIsLocked, useIsPlus, useToday } from './useAppStatus';
+export { useBackgroundJob } from './useBackgroundJob';
 export { useBusyHandler } from './useBusyHandler';
 export { useDateFormat } from './useDateFormat';
 export { useDiscardGuard } from './useDiscardGuard';

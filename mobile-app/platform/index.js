@@ -3,7 +3,11 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { biometrics } from './biometrics';
 import { imagePicker } from './imagePicker';
+import { createNotifier } from './notifier';
 import { acquireStorageLock } from './storageLock';
+import { createWidgets } from './widgets/createWidgets';
+
+export { registerWidgetTask } from './widgets/registerWidgetTask';
 
 /** @returns {import('../services/interfaces.js').Services} */
 export function createPlatformServices() {
@@ -13,6 +17,8 @@ export function createPlatformServices() {
     createId: randomUUID,
     getCurrentTime: () => new Date(),
     imagePicker,
+    notifier: createNotifier(),
     storage: createAsyncStorage('plumjar'),
+    widgets: createWidgets(),
   };
 }

@@ -24,7 +24,9 @@
  * @property {() => string} createId Returns a random UUID.
  * @property {() => Date} getCurrentTime
  * @property {import('./imagePicker.js').ImagePicker} imagePicker
+ * @property {import('./notifier.js').Notifier} notifier
  * @property {KeyValueStorage} storage
+ * @property {import('./widgets.js').Widgets | null} widgets Null in a browser.
  */
 
 export {};

@@ -12,8 +12,10 @@ export const DEFAULT_SETTINGS = {
   entitlement: null,
   fontScale: 1,
   holidayRegion: 'CN',
+  isReminderNoticeDismissed: false,
   language: 'system',
   lockOffer: 'pending', // Then 'open', then 'closed'.
+  mutedMemberIds: [],
   parentLock: null,
   pinResetAt: null,
   showsLunarDates: true,

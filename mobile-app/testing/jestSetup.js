@@ -1,5 +1,7 @@
 // Replaces the native modules that jest-expo does not, with the library's own mock if it has one.
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
+import { NATIVE_NOTIFICATION_MODULES, resetNotificationSystem } from './nativeNotifications';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock(
@@ -14,5 +16,18 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// jest-expo imitates Expo Go, in which the app never runs.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-widgets', () => ({
+  createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })),
+}));
+
+NativeModules.AndroidWidget = {
+  getWidgetInfo: jest.fn(async () => []),
+  drawWidgetById: jest.fn(),
+};
+
+Object.assign(globalThis.expo.modules, NATIVE_NOTIFICATION_MODULES);
+beforeEach(resetNotificationSystem);
 
 require('react-native-reanimated').setUpTests();

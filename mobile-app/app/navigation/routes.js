@@ -20,6 +20,7 @@ import { MilestonesScreen } from '../../features/milestones';
 import { ParentLockScreen } from '../../features/parentLock';
 import { EditPlanScreen, NewPlanScreen, PlanDetailScreen } from '../../features/plans';
 import { PlusScreen } from '../../features/plus';
+import { RemindersScreen } from '../../features/reminders';
 import {
   ColorsScreen,
   CustomColorScreen,
@@ -36,6 +37,7 @@ import { StatisticsScreen } from '../../features/statistics';
 import { EditTagScreen, NewTagScreen, TagsScreen } from '../../features/tags';
 import { TodayScreen } from '../../features/today';
 import { WeekScreen } from '../../features/week';
+import { WidgetsScreen } from '../../features/widgets';
 
 /**
  * @typedef {object} Route
@@ -121,10 +123,12 @@ export const STACK_ROUTES = {
   },
   Plus: { path: 'plus', screen: PlusScreen },
   Privacy: { path: 'settings/privacy', screen: PrivacyScreen },
+  Reminders: { path: 'settings/reminders', screen: RemindersScreen },
   SpecialPlanDetail: {
     path: 'special-plans/:specialPlanId',
     screen: SpecialPlanDetailScreen,
     ...FOR_EVERYONE,
   },
   TabOrder: { path: 'settings/tabs', screen: TabOrderScreen },
+  Widgets: { path: 'settings/widgets', screen: WidgetsScreen },
 };

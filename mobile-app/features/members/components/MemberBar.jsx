@@ -8,6 +8,7 @@ import { Banner, IconButton } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useActiveMember, useFamilyQuery, useIsPlus } from '../../../hooks';
 import { PinResetBanner } from '../../parentLock';
+import { SilentRemindersNotice } from '../../reminders';
 import MemberSwitcher from './MemberSwitcher';
 import TodayButton from './TodayButton';
 
@@ -44,6 +45,7 @@ export default function MemberBar({ trailing }) {
           onAction={handleReadOnlyPress}
         />
       )}
+      <SilentRemindersNotice />
     </>
   );
 }

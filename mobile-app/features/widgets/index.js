@@ -1,0 +1,2 @@
+export { useWidgetUpdates } from './hooks/useWidgetUpdates';
+export { default as WidgetsScreen } from './screens/WidgetsScreen';

@@ -1,0 +1,2 @@
+/** Only Android redraws its widgets through the app's JavaScript. */
+export function registerWidgetTask() {}
