@@ -1,9 +1,13 @@
-import { toInstant } from '@plumjar/core';
+import { getPlanRef, toInstant } from '@plumjar/core';
 import { TestFamily } from '@plumjar/core/testing/testFamily';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { JOB_DELAY_MS } from '../store/backgroundJob';
-import { NATIVE_PERMISSIONS, notificationSystem } from '../testing/nativeNotifications';
+import {
+  NATIVE_PERMISSIONS,
+  notificationSystem,
+  tapNotification,
+} from '../testing/nativeNotifications';
 import { renderApp } from '../testing/renderApp';
 
 function createFamily() {
@@ -37,6 +41,14 @@ describe('reminders', () => {
 
     await changeAppState('background');
     expect(notificationSystem.requestsById.size).toBe(0);
+  });
+
+  test('a tap that launches the app opens the plan', async () => {
+    const family = createFamily();
+    const [{ plan }] = family.listPlanViews();
+    tapNotification({ content: { data: { planRef: getPlanRef(plan) } } });
+    await launchApp({ family });
+    expect(screen.getByText('Mark not done')).toBeOnTheScreen();
   });
 
   test('the banner opens the system settings after a refusal', async () => {

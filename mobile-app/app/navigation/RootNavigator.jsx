@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useTheme } from '../../hooks';
+import { useLayout, useTheme } from '../../hooks';
 import DrawerMenu from './DrawerMenu';
 import FloatingTabBar from './FloatingTabBar';
 import RouteGate from './RouteGate';
@@ -40,6 +40,7 @@ function TabNavigator() {
 
 function DrawerNavigator() {
   const { colors } = useTheme();
+  const { insets } = useLayout();
   return (
     <Drawer.Navigator
       backBehavior="history"
@@ -47,7 +48,7 @@ function DrawerNavigator() {
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
-        drawerStyle: { width: DRAWER_WIDTH },
+        drawerStyle: { width: DRAWER_WIDTH + insets.left },
         overlayColor: colors.scrim,
       }}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, MissingRecord, Screen, SectionTitle, TitleBar } from '../../../components';
 import { useFamilyQuery, useToday } from '../../../hooks';
 import { LedgerEntryRow } from '../../ledger';
+import { SilentRemindersNotice } from '../../reminders';
 import ActionList from '../components/detail/ActionList';
 import ExtensionBanner from '../components/detail/ExtensionBanner';
 import PlanHeader from '../components/detail/PlanHeader';
@@ -28,6 +29,7 @@ export default function PlanDetailScreen({ route }) {
         <PlanHeader planView={detail.planView} />
         <PlanProperties detail={detail} />
       </Card>
+      {detail.planView.plan.reminderTimes.length > 0 && <SilentRemindersNotice />}
       {detail.canExtend && <ExtensionBanner series={detail.series} />}
       <ActionList detail={detail} />
       {detail.entries.length > 0 && (

@@ -2,6 +2,7 @@ import { planDraftSchema } from '@plumjar/core';
 import { FormProvider } from 'react-hook-form';
 import { EditorScreen, playHaptic } from '../../../../components';
 import { useDiscardGuard, useEditorForm } from '../../../../hooks';
+import { useReminderPermission } from '../../../reminders';
 import ContentCard from './ContentCard';
 import OptionsCard from './OptionsCard';
 import ScheduleCard from './ScheduleCard';
@@ -17,11 +18,13 @@ import ScheduleCard from './ScheduleCard';
 export default function PlanForm({ title, initialDraft, isNew = false, onSave }) {
   const form = useEditorForm({ schema: planDraftSchema, defaultValues: initialDraft });
   const { leaveEditor } = useDiscardGuard(form.formState.isDirty);
+  const { requestPermission } = useReminderPermission();
 
   async function handleSave(draft) {
     if (!(await onSave(draft))) return;
     playHaptic('success');
     leaveEditor();
+    if (draft.reminderTimes.length > 0) await requestPermission();
   }
 
   return (

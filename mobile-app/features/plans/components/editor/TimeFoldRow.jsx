@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field, FoldRow, TimeField } from '../../../../components';
+import { ReminderPermissionBanner } from '../../../reminders';
 import ReminderTimesField from './ReminderTimesField';
 
 export default function TimeFoldRow() {
@@ -32,6 +33,7 @@ export default function TimeFoldRow() {
         component={ReminderTimesField}
         planTime={time}
       />
+      {reminderTimes.length > 0 && <ReminderPermissionBanner />}
     </FoldRow>
   );
 }
