@@ -9,26 +9,30 @@ import { useActiveMember, useFamilyQuery, useUpdateSettings } from '../../../hoo
 import { useAddMember } from '../hooks/useAddMember';
 import MemberChip from './MemberChip';
 
-// Leaves the end of the previous chip in view, as a hint that the row scrolls.
-const SCROLL_MARGIN = 36;
+// Leaves the start of the next chip in view, as a hint that the row scrolls.
+const SCROLL_MARGIN = 20;
 
 export default function MemberSwitcher() {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
-  const [chipOffsets, setChipOffsets] = useState({});
+  const [chipEndOffsets, setChipEndOffsets] = useState({});
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
   const members = useFamilyQuery(listMembers);
   const activeMemberId = useActiveMember().id;
   const updateSettings = useUpdateSettings();
   const addMember = useAddMember();
-  const activeOffset = chipOffsets[activeMemberId] ?? 0;
+  const activeEndOffset = chipEndOffsets[activeMemberId] ?? 0;
+  // The smallest offset that shows the active chip, so that earlier members stay in view.
+  const scrollOffset = Math.max(0, activeEndOffset + SCROLL_MARGIN - viewportWidth);
 
   useEffect(() => {
-    scrollRef.current.scrollTo({ x: Math.max(0, activeOffset - SCROLL_MARGIN) });
-  }, [activeOffset]);
+    scrollRef.current.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
-  function handleChipLayout(memberId, { x }) {
-    setChipOffsets((offsets) =>
-      offsets[memberId] === x ? offsets : { ...offsets, [memberId]: x },
+  function handleChipLayout(memberId, { x, width }) {
+    const endOffset = x + width;
+    setChipEndOffsets((offsets) =>
+      offsets[memberId] === endOffset ? offsets : { ...offsets, [memberId]: endOffset },
     );
   }
 
@@ -37,6 +41,7 @@ export default function MemberSwitcher() {
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
