@@ -155,3 +155,21 @@ test('the week board shows a pending reset, which the PIN cancels', async ({ app
   await app.pressButton('Family today');
   await expect(app.getButton('Unlock')).toBeVisible();
 });
+
+test('the lock is offered for the first gift only', async ({ app }) => {
+  async function addGift(name) {
+    await app.getField('Name').fill(name);
+    await app.getField('Cost').fill('25');
+    await app.pressButton('Save');
+    await app.pressButton('Gifts');
+    await expect(app.getButton(`Redeem ${name}`)).toBeVisible();
+  }
+
+  await app.open('/gifts/new', { family: new TestFamily() });
+  await addGift('Film');
+  await app.pressButton('Not now');
+  await expect(app.getButton('Set a parent PIN?')).toHaveCount(0);
+  await app.goTo('/gifts/new');
+  await addGift('Book');
+  await expect(app.getButton('Set a parent PIN?')).toHaveCount(0);
+});

@@ -11,8 +11,9 @@ export default function ExcuseList({ title, views }) {
   const { formatDate } = useDateFormat();
   const dispatchAction = useDispatchAction();
 
+  const formatUnbreakableDate = (date) => formatDate(date).replaceAll(' ', '\u00A0');
   const formatDates = ({ from, to }) =>
-    from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+    from === to ? formatDate(from) : [from, to].map(formatUnbreakableDate).join(' – ');
 
   async function handleRemove({ id, memberId, from, to, reason }) {
     if (!(await dispatchAction(deleteExcuses, { excuseIds: [id] }))) return;

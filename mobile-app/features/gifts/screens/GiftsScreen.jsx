@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Confetti, Screen, SegmentedControl } from '../../../components';
 import { useActiveMember, useFamilyQuery } from '../../../hooks';
 import { MemberBar } from '../../members';
+import { LockOffer } from '../../parentLock';
 import GiftGrid from '../components/GiftGrid';
 import GiftSheet from '../components/GiftSheet';
 import JarCard from '../components/JarCard';
@@ -30,6 +31,7 @@ export default function GiftsScreen() {
       <Screen hasTabBar isWide header={<MemberBar />}>
         {/* The key stops the balance from counting between two members' totals. */}
         <JarCard key={member.id} member={member} />
+        <LockOffer />
         <SegmentedControl
           optionRole="tab"
           options={SECTIONS.map((value) => ({ value, label: t(`gifts.sections.${value}`) }))}

@@ -35,7 +35,7 @@ function MemberDayCard({ day }) {
         </AppText>
       )}
       <PlanList planViews={visibleViews} />
-      <DayCelebration tally={day.tally} isToday style={styles.note} />
+      {!day.excuse && <DayCelebration tally={day.tally} isToday style={styles.note} />}
       <CollapsiblePlans
         label={t('today.doneCount', { count: doneViews.length })}
         planViews={doneViews}
