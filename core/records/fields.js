@@ -12,6 +12,7 @@ export const LIMITS = {
   giftName: 30,
   templateName: 30,
   templateItemCount: 50,
+  templateDayCount: 366,
   reason: 60,
   emoji: 32,
   planPoints: 999,

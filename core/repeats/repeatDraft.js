@@ -18,6 +18,11 @@ const hasWeekdays = (rule) => rule.kind !== 'weekdays' || rule.weekdays.length >
 const hasMonthDays = (rule) =>
   rule.kind !== 'monthDays' || rule.monthDays.length > 0 || Boolean(rule.includesLastDay);
 
+export const CHOSEN_DAY_CHECKS = [
+  v.forward(v.check(hasWeekdays, encodeIssue('chooseDay')), ['weekdays']),
+  v.forward(v.check(hasMonthDays, encodeIssue('chooseDay')), ['monthDays']),
+];
+
 // A rule can be expanded only once all of its fields are valid.
 const matchingDayCheck = v.rawCheck(({ dataset, addIssue }) => {
   if (!dataset.issues && repeatDates(dataset.value, 1).length === 0) {
@@ -32,8 +37,7 @@ const repeatingRuleSchema = v.pipe(
     interval: v.nullish(createTypedIntegerField(1, LIMITS.repeatInterval)),
   }),
   createDateOrderCheck('startDate', 'endDate'),
-  v.forward(v.check(hasWeekdays, encodeIssue('chooseDay')), ['weekdays']),
-  v.forward(v.check(hasMonthDays, encodeIssue('chooseDay')), ['monthDays']),
+  ...CHOSEN_DAY_CHECKS,
   v.forward(matchingDayCheck, ['endDate']),
 );
 

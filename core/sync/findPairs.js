@@ -1,4 +1,5 @@
 // Finds the members and tags that a device and an account hold under different ids.
+import { getNameKey } from '../records/names.js';
 import { flattenRecordSet } from '../records/recordSet.js';
 import { getAllRecords, getFamilyCollection, listFamilyRecords } from '../snapshot/readSnapshot.js';
 import { findTag } from '../tags/tagTree.js';
@@ -11,8 +12,6 @@ import { findTag } from '../tags/tagTree.js';
  * @property {boolean} isRequired The account already holds records of the local member under the
  *   cloud member. A stored record cannot change its member, so this pair cannot be declined.
  */
-
-const getNameKey = ({ name }) => name.normalize('NFKC').toLowerCase();
 
 /** Pairing an active member with an archived one would hide the active one's plans. */
 const getMemberKey = (member) => `${member.archived}/${getNameKey(member)}`;

@@ -55,6 +55,25 @@ function createSpecialPlanEdit({ specialPlan, items }, { flag, amount }) {
   };
 }
 
+/** A built-in template, cut down to a single plan and a two-day series. */
+function createTemplateApplication({ id }, { amount, flag }) {
+  const template = pickItem(core.listBuiltInTemplates(flag ? 'en' : 'zh'), amount);
+  const [startDate, endDate] = RANDOM_DATES.slice(amount % 4);
+  const items = [
+    { ...template.items[0], repeat: null },
+    { ...template.items[1], repeat: { kind: 'daily', startDate, endDate } },
+  ];
+  const draft = { memberIds: [id], startDate, includesGifts: true };
+  return { template: { ...template, items }, draft, weekStart: 1, region: 'CN' };
+}
+
+/** Among these steps, only a template gives a plan a tag. */
+const listAppliedRefs = forAllMembers((snapshot, memberId) => {
+  const plans = listPlans(snapshot).filter((plan) => plan.memberId === memberId && plan.tagId);
+  const gifts = core.listGifts(snapshot, memberId).filter(({ templateId }) => templateId);
+  return plans.length > 0 ? [core.getAppliedRefs({ plans, gifts })] : [];
+});
+
 /** Each row is [weight, action, listTargets(snapshot), createInput(target, step, snapshot, createId)]. */
 const STEP_TYPES = {
   addPlan: [
@@ -259,6 +278,8 @@ const STEP_TYPES = {
     }),
   ],
   deleteTag: [1, core.deleteTag, listTags, ({ id }) => ({ tagId: id })],
+  applyTemplate: [3, core.applyTemplate, core.listMembers, createTemplateApplication],
+  undoTemplate: [2, core.undoTemplate, listAppliedRefs, (appliedRefs) => appliedRefs],
   addMember: [1, core.createMember, core.listMembers, () => ({ draft: createMemberDraft('Mia') })],
   deleteMember: [
     1,

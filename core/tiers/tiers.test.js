@@ -130,3 +130,17 @@ test('a subscription ends at expiresAt, and a lifetime purchase never does', () 
     true,
   );
 });
+
+const STATUS_CASES = [
+  ['free', null],
+  ['subscribed', { plus: true, expiresAt: '2027-02-01T00:00:00.000Z', lifetime: false }],
+  ['active', { plus: true, expiresAt: null, lifetime: false }],
+  ['lifetime', { plus: true, expiresAt: null, lifetime: true }],
+  ['lapsed', { plus: true, expiresAt: '2027-01-01T00:00:00.000Z', lifetime: false }],
+];
+
+for (const [expectedStatus, entitlement] of STATUS_CASES) {
+  test(`the status of ${JSON.stringify(entitlement)} on 11 January is ${expectedStatus}`, () => {
+    assert.equal(core.getPlusStatus(entitlement, '2027-01-11T12:00:00.000Z'), expectedStatus);
+  });
+}

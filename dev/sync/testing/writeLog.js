@@ -8,6 +8,7 @@ const STATUS_ACTIONS = new Set([
   core.markPlanNotDone,
   core.approvePlans,
   core.declinePlans,
+  core.undoTemplate,
 ]);
 
 const describeState = ({ status, amount, updatedAt }) => `${status} ${amount} at ${updatedAt}`;
@@ -19,9 +20,14 @@ export class WriteLog {
   #entryIds = [];
 
   /** @param {object} previousSnapshot What the device held before the action. */
-  logAction(previousSnapshot, { action, input }, { planStates = [], ledgerEntries = [] }) {
+  logAction(
+    previousSnapshot,
+    { action, input },
+    { plans = [], planStates = [], ledgerEntries = [] },
+  ) {
     this.#entryIds.push(...ledgerEntries.map(({ id }) => id));
     if (action === core.deletePlan) this.#deletedPlanIds.add(input.planRef.id);
+    if (action === core.undoTemplate) plans.forEach(({ id }) => this.#deletedPlanIds.add(id));
     if (!STATUS_ACTIONS.has(action)) return;
     for (const state of planStates) {
       const candidates = this.#survivingCandidates.get(state.planId) ?? new Set();

@@ -6,6 +6,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Gift from 'lucide-react-native/icons/gift';
 import House from 'lucide-react-native/icons/house';
 import LayoutList from 'lucide-react-native/icons/layout-list';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
@@ -35,6 +36,11 @@ import {
 } from '../../features/specialPlans';
 import { StatisticsScreen } from '../../features/statistics';
 import { EditTagScreen, NewTagScreen, TagsScreen } from '../../features/tags';
+import {
+  ApplyTemplateScreen,
+  TemplateEditorScreen,
+  TemplatesScreen,
+} from '../../features/templates';
 import { TodayScreen } from '../../features/today';
 import { WeekScreen } from '../../features/week';
 import { WidgetsScreen } from '../../features/widgets';
@@ -84,6 +90,7 @@ export const DRAWER_ROUTES = {
     ...FOR_EVERYONE,
   },
   Members: { path: 'members', screen: MembersScreen, icon: Users, group: 'manage' },
+  Templates: { path: 'templates', screen: TemplatesScreen, icon: LayoutTemplate, group: 'manage' },
   Tags: { path: 'tags', screen: TagsScreen, icon: Tags, group: 'manage' },
   Excuses: {
     path: 'excuses',
@@ -98,6 +105,11 @@ export const DRAWER_ROUTES = {
 /** @type {Record<string, Route>} In alphabetical order. */
 export const STACK_ROUTES = {
   AdjustPoints: { path: 'ledger/adjust', screen: AdjustPointsScreen, needsMember: true },
+  ApplyTemplate: {
+    path: 'templates/:templateId/apply',
+    screen: ApplyTemplateScreen,
+    needsMember: true,
+  },
   Colors: { path: 'settings/colors', screen: ColorsScreen },
   CustomColor: { path: 'settings/colors/custom', screen: CustomColorScreen },
   EditGift: { path: 'gifts/:giftId', screen: GiftEditorScreen, needsMember: true },
@@ -109,12 +121,14 @@ export const STACK_ROUTES = {
     needsMember: true,
   },
   EditTag: { path: 'tags/:tagId', screen: EditTagScreen },
+  EditTemplate: { path: 'templates/:templateId', screen: TemplateEditorScreen },
   NewExcuse: { path: 'excuses/new', screen: ExcuseEditorScreen, needsMember: true },
   NewGift: { path: 'gifts/new', screen: GiftEditorScreen, needsMember: true },
   NewMember: { path: 'members/new', screen: MemberEditorScreen },
   NewPlan: { path: 'plans/new', screen: NewPlanScreen, needsMember: true },
   NewSpecialPlan: { path: 'special-plans/new', screen: SpecialPlanEditorScreen, needsMember: true },
   NewTag: { path: 'tags/new', screen: NewTagScreen },
+  NewTemplate: { path: 'templates/new', screen: TemplateEditorScreen },
   ParentLock: { path: 'settings/lock', screen: ParentLockScreen },
   PlanDetail: {
     path: 'plans/:memberId/:homeMonth/:id',

@@ -1,8 +1,10 @@
 export { default as DayCard } from './components/DayCard';
 export { default as DayCelebration } from './components/DayCelebration';
+export { default as MonthDaysField } from './components/editor/MonthDaysField';
 export { default as EndingSeriesBanner } from './components/EndingSeriesBanner';
 export { default as PlanList } from './components/PlanList';
 export { useDaySummary } from './hooks/useDaySummary';
+export { useRepeatFormat } from './hooks/useRepeatFormat';
 export { default as EditPlanScreen } from './screens/EditPlanScreen';
 export { default as NewPlanScreen } from './screens/NewPlanScreen';
 export { default as PlanDetailScreen } from './screens/PlanDetailScreen';

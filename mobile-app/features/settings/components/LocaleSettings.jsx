@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components';
 import { useDateFormat } from '../../../hooks';
+import { CalendarOptions } from '../../calendar';
 import SettingSegments from './SettingSegments';
 import SettingsGroup from './SettingsGroup';
 
@@ -33,6 +34,7 @@ export default function LocaleSettings() {
           label={t('settings.weekStart')}
           options={weekStartOptions}
         />
+        <CalendarOptions />
       </Card>
     </SettingsGroup>
   );

@@ -3,13 +3,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Touchable } from '../../../components';
-import { RADII, SPACING, getTextColorOn } from '../../../constants';
-import { useLayout } from '../../../hooks';
+import { RADII, SPACING } from '../../../constants';
+import { useLayout, useTheme } from '../../../hooks';
 
 function SchemeOption({ scheme: { id, color }, isSelected, isLocked, onPress, style }) {
   const { t } = useTranslation();
   const name = t(`schemes.${id}`);
-  const iconColor = getTextColorOn(color);
+  const iconColor = useTheme().colors.onHero;
 
   return (
     <Touchable

@@ -6,6 +6,7 @@ import { SPACING } from '../../../constants';
 import { useFamilyQuery, useLayout, useToday } from '../../../hooks';
 import { DayCard, EndingSeriesBanner } from '../../plans';
 import { SpecialPlanSection } from '../../specialPlans';
+import { TemplateOffer } from '../../templates';
 import { useDayScroll } from '../hooks/useDayScroll';
 
 const MIN_COLUMN_WIDTH = 270;
@@ -32,23 +33,27 @@ function WeekPage({ ref, memberId, firstDate, initialDate, showsSpecialPlans }) 
   const cellStyle = [styles.cell, { width: `${100 / columnCount}%` }];
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      style={styles.scroller}
-      contentContainerStyle={[styles.grid, { paddingBottom: tabBarClearance }]}
-    >
-      {listDates(range).map((date) => (
-        <View
-          key={date}
-          style={cellStyle}
-          onLayout={({ nativeEvent }) => handleDayLayout(date, nativeEvent.layout)}
-        >
-          <DayCard memberId={memberId} date={date} style={styles.card} />
-        </View>
-      ))}
-      {isCurrentWeek && <EndingSeriesBanner memberId={memberId} style={styles.footer} />}
-      {showsSpecialPlans && <SpecialPlanSection memberId={memberId} style={cellStyle} />}
-    </ScrollView>
+    <>
+      {/* Outside the scroll view, which opens on today rather than at its top. */}
+      {!hasPlans && <TemplateOffer startDate={firstDate} style={styles.offer} />}
+      <ScrollView
+        ref={scrollRef}
+        style={styles.scroller}
+        contentContainerStyle={[styles.grid, { paddingBottom: tabBarClearance }]}
+      >
+        {listDates(range).map((date) => (
+          <View
+            key={date}
+            style={cellStyle}
+            onLayout={({ nativeEvent }) => handleDayLayout(date, nativeEvent.layout)}
+          >
+            <DayCard memberId={memberId} date={date} style={styles.card} />
+          </View>
+        ))}
+        {isCurrentWeek && <EndingSeriesBanner memberId={memberId} style={styles.footer} />}
+        {showsSpecialPlans && <SpecialPlanSection memberId={memberId} style={cellStyle} />}
+      </ScrollView>
+    </>
   );
 }
 
@@ -56,6 +61,7 @@ export default memo(WeekPage);
 
 const styles = StyleSheet.create({
   skeleton: { paddingHorizontal: SPACING.lg, paddingTop: CELL_PADDING },
+  offer: { marginHorizontal: SPACING.lg, marginVertical: CELL_PADDING },
   scroller: { flex: 1, ...Platform.select({ web: { touchAction: 'pan-y' } }) },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.lg - CELL_PADDING },
   cell: { padding: CELL_PADDING },

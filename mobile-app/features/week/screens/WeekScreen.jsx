@@ -1,8 +1,15 @@
-import { addDays, getWeekRange } from '@plumjar/core';
+import { addDays, getWeekRange, isFeatureAvailable } from '@plumjar/core';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../../components';
-import { useActiveMember, useFeatureGate, useLayout, useSetting, useToday } from '../../../hooks';
+import {
+  useActiveMember,
+  useFeatureGate,
+  useIsPlus,
+  useLayout,
+  useSetting,
+  useToday,
+} from '../../../hooks';
 import { MemberBar } from '../../members';
 import { SpecialPlanStrip } from '../../specialPlans';
 import DayRings from '../components/DayRings';
@@ -21,6 +28,10 @@ export default function WeekScreen({ navigation }) {
   const today = useToday();
   const currentWeek = getWeekRange(today, useSetting('weekStart'));
   const requestFeature = useFeatureGate();
+  const isPlus = useIsPlus();
+
+  // Plus can lapse while a distant week is open.
+  if (!isFeatureAvailable(isPlus, 'weeks', weekOffset)) setWeekOffset(0);
 
   const showsStrip = !isTablet && height / textScale >= MIN_HEIGHT_FOR_STRIP;
   const getFirstDate = (offset) => addDays(currentWeek.from, offset * 7);

@@ -21,6 +21,7 @@ export { default as shell } from './shell.json';
 export { default as specialPlans } from './specialPlans.json';
 export { default as statistics } from './statistics.json';
 export { default as tags } from './tags.json';
+export { default as templates } from './templates.json';
 export { default as today } from './today.json';
 export { default as validation } from './validation.json';
 export { default as week } from './week.json';

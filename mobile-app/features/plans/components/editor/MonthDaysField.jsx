@@ -4,20 +4,20 @@ import { Field } from '../../../../components';
 import MonthDayPicker from './MonthDayPicker';
 
 /** Connects MonthDayPicker to the two form values that it edits. */
-export default function MonthDaysField() {
+export default function MonthDaysField({ rulePath = 'repeat' }) {
   const { t } = useTranslation();
   const { control } = useFormContext();
   const { field: lastDayField } = useController({
     control,
-    name: 'repeat.includesLastDay',
-    rules: { deps: ['repeat.monthDays', 'repeat.endDate'] },
+    name: `${rulePath}.includesLastDay`,
+    rules: { deps: [`${rulePath}.monthDays`, `${rulePath}.endDate`] },
   });
 
   return (
     <Field
       control={control}
-      name="repeat.monthDays"
-      deps={['repeat.endDate']}
+      name={`${rulePath}.monthDays`}
+      deps={[`${rulePath}.endDate`]}
       component={MonthDayPicker}
       label={t('plans.fields.monthDays')}
       includesLastDay={Boolean(lastDayField.value)}

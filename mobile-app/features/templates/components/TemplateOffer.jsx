@@ -1,0 +1,19 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components';
+import { useOpenMainScreen } from '../../../hooks';
+
+/** Leads from an empty week to the templates. A future `startDate` is preselected there. */
+export default function TemplateOffer({ startDate, style }) {
+  const { t } = useTranslation();
+  const openMainScreen = useOpenMainScreen();
+
+  return (
+    <Banner
+      icon={Sparkles}
+      message={t('templates.offer')}
+      onAction={() => openMainScreen('Templates', { startDate })}
+      style={style}
+    />
+  );
+}
