@@ -62,3 +62,17 @@ test('when moves from two devices form a cycle, the later move stands', () => {
   });
   assert.deepEqual(describeTree(snapshot), ['School', '-Home']);
 });
+
+test('only tags with a sibling are listed for reordering', () => {
+  const { family, school, maths } = createTagChain();
+  const english = family.addTag('English', school.id);
+  assert.deepEqual(core.listTagSiblingGroups(family.snapshot), [
+    { parent: school, tags: [maths, english] },
+  ]);
+});
+
+test('the node of a tag whose parent is deleted names the grandparent', () => {
+  const { family, school, maths, algebra } = createTagChain();
+  family.runAction(core.deleteTag, { tagId: maths.id });
+  assert.equal(core.findTagNode(family.snapshot, algebra.id).parentId, school.id);
+});

@@ -1,4 +1,5 @@
 // Replaces the native modules that jest-expo does not, with the library's own mock if it has one.
+import { Platform, ReactNativeVersion } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { NativeModules } from 'react-native';
 import { NATIVE_NOTIFICATION_MODULES, resetNotificationSystem } from './nativeNotifications';
@@ -31,3 +32,7 @@ Object.assign(globalThis.expo.modules, NATIVE_NOTIFICATION_MODULES);
 beforeEach(resetNotificationSystem);
 
 require('react-native-reanimated').setUpTests();
+
+// The preset reports version 1000.0.0, for which the drawer falls back to a deprecated API.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });

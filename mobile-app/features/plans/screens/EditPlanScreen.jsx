@@ -13,7 +13,8 @@ export default function EditPlanScreen({ route }) {
   const formatPlanDate = usePlanDateFormat();
   const weekStart = useSetting('weekStart');
   const region = useSetting('holidayRegion');
-  const planRef = getPlanRef(route.params ?? {});
+  // A deep link can replace the parameters, and the draft must not be saved to another plan.
+  const planRef = useFirstResult(getPlanRef(route.params ?? {}));
   const initialDraft = useFirstResult(
     useFamilyQuery(findPlanDraft, { planRef, weekStart, region }),
   );

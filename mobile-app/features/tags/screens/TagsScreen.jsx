@@ -4,15 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnimatedRef } from 'react-native-reanimated';
 import { Button, EmptyState, IconButton, Screen, TitleBar } from '../../../components';
 import { useFamilyQuery } from '../../../hooks';
-import SiblingOrderList from '../components/SiblingOrderList';
+import TagOrderView from '../components/TagOrderView';
 import TagTree from '../components/TagTree';
 
 export default function TagsScreen({ navigation }) {
   const { t } = useTranslation();
-  const scrollRef = useAnimatedRef();
   const [isReordering, setIsReordering] = useState(false);
   const nodes = useFamilyQuery(listTagNodes);
   const siblingGroups = useFamilyQuery(listTagSiblingGroups);
@@ -46,22 +44,11 @@ export default function TagsScreen({ navigation }) {
 
   if (isReordering) {
     return (
-      <Screen
+      <TagOrderView
         header={header}
-        scrollRef={scrollRef}
-        footer={
-          <Button size="large" label={t('common.done')} onPress={() => setIsReordering(false)} />
-        }
-      >
-        {siblingGroups.map(({ parent, tags }) => (
-          <SiblingOrderList
-            key={String(parent?.id)}
-            parent={parent}
-            tags={tags}
-            scrollRef={scrollRef}
-          />
-        ))}
-      </Screen>
+        siblingGroups={siblingGroups}
+        onDone={() => setIsReordering(false)}
+      />
     );
   }
 
