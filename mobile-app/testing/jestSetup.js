@@ -36,3 +36,6 @@ require('react-native-reanimated').setUpTests();
 // The preset reports version 1000.0.0, for which the drawer falls back to a deprecated API.
 const { major, minor, patch } = ReactNativeVersion;
 Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+// Mocked views have no native handle, and the bottom sheet warns about a scroll view without one.
+jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);

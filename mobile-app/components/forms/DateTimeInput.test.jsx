@@ -2,7 +2,6 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import '../../i18n';
-import ThemeProvider from '../layout/ThemeProvider';
 import DateField from './DateField';
 import TimeField from './TimeField';
 
@@ -25,9 +24,7 @@ test.each([
   { label: 'Time', Component: TimeField, value: '07:00', expected: '23:30' },
 ])('the $label picker reports the local value', async ({ label, Component, value, expected }) => {
   const handleChange = jest.fn();
-  render(<Component label={label} value={value} onChange={handleChange} />, {
-    wrapper: ThemeProvider,
-  });
+  render(<Component label={label} value={value} onChange={handleChange} />);
   await userEvent.press(screen.getByRole('button', { name: label }));
   await selectInPicker(LATE_EVENING);
   expect(handleChange.mock.calls).toEqual([[expected]]);
