@@ -1,7 +1,7 @@
 // A repeat rule as a form holds it, and what saving it would create.
 import * as v from 'valibot';
 import { isHolidayYearKnown } from '../calendar/holidays.js';
-import { addDays, getWeekday, isValidDate } from '../dates/localDate.js';
+import { addDays, addMonths, getWeekday, isValidDate } from '../dates/localDate.js';
 import {
   LIMITS,
   createDateOrderCheck,
@@ -12,6 +12,7 @@ import { REPEAT_KINDS, repeatRuleFields } from '../records/schemas.js';
 import { repeatDates } from './repeatDates.js';
 
 export const DEFAULT_REPEAT_DAY_COUNT = 28;
+const DEFAULT_REPEAT_MONTH_COUNT = 6;
 
 const hasWeekdays = (rule) => rule.kind !== 'weekdays' || rule.weekdays.length > 0;
 
@@ -47,35 +48,46 @@ export const repeatDraftSchema = v.variant('kind', [
   repeatingRuleSchema,
 ]);
 
+function getDefaultDays(date) {
+  return { weekdays: [getWeekday(date)], monthDays: [Number(date.slice(8))] };
+}
+
+function getDefaultEndDate(kind, startDate) {
+  return kind === 'monthDays'
+    ? addDays(addMonths(startDate, DEFAULT_REPEAT_MONTH_COUNT), -1)
+    : addDays(startDate, DEFAULT_REPEAT_DAY_COUNT - 1);
+}
+
 /** Starts as 'none', with values ready for whichever kind is chosen next. */
 export function createRepeatDraft({ date, weekStart, region }) {
   return {
     kind: 'none',
-    weekdays: [getWeekday(date)],
-    monthDays: [Number(date.slice(8))],
+    ...getDefaultDays(date),
     includesLastDay: false,
     interval: '1',
     startDate: date,
-    endDate: addDays(date, DEFAULT_REPEAT_DAY_COUNT - 1),
+    endDate: getDefaultEndDate('none', date),
     weekStart,
     region,
   };
 }
 
-/**
- * The draft with another start date. A new rule's default end date follows it unless
- * `isEndDateFixed`, and so do its default days while its kind is 'none'. A stored rule, which has
- * an anchor, keeps both.
- */
+/** A stored rule, which has an anchor, keeps its end date, and so does one that the user set. */
+function applyDefaultEndDate(repeat, { isEndDateFixed }) {
+  if (isEndDateFixed || repeat.anchorDate || !isValidDate(repeat.startDate)) return repeat;
+  return { ...repeat, endDate: getDefaultEndDate(repeat.kind, repeat.startDate) };
+}
+
+/** The default days follow `startDate` only while the draft is of a single plan. */
 export function moveRepeatStart(repeat, startDate, { isEndDateFixed }) {
-  if (repeat.anchorDate || !isValidDate(startDate)) return { ...repeat, startDate };
-  const { weekdays, monthDays, endDate } = createRepeatDraft({ date: startDate });
-  return {
-    ...repeat,
-    ...(repeat.kind === 'none' ? { weekdays, monthDays } : {}),
-    startDate,
-    endDate: isEndDateFixed ? repeat.endDate : endDate,
-  };
+  const isSinglePlan = repeat.kind === 'none' && !repeat.anchorDate;
+  const days = isSinglePlan && isValidDate(startDate) ? getDefaultDays(startDate) : {};
+  return applyDefaultEndDate({ ...repeat, ...days, startDate }, { isEndDateFixed });
+}
+
+/** Resets the interval, whose unit depends on `kind`. */
+export function changeRepeatKind(repeat, kind, { isEndDateFixed }) {
+  return applyDefaultEndDate({ ...repeat, kind, interval: '1' }, { isEndDateFixed });
 }
 
 /**

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createRepeatDraft, moveRepeatStart } from '../index.js';
+import { changeRepeatKind, createRepeatDraft, moveRepeatStart } from '../index.js';
 
 const MONDAY_DRAFT = createRepeatDraft({ date: '2027-01-11', weekStart: 1, region: 'CN' });
 
@@ -34,3 +34,13 @@ for (const startDate of [null, '0020-01-22']) {
     assert.deepEqual(repeat, { ...MONDAY_DRAFT, startDate });
   });
 }
+
+test('a monthly repeat runs for six months by default', () => {
+  const repeat = changeRepeatKind(MONDAY_DRAFT, 'monthDays', { isEndDateFixed: false });
+  assert.equal(repeat.endDate, '2027-07-10');
+});
+
+test('an interval in days does not become an interval in weeks', () => {
+  const dailyDraft = { ...MONDAY_DRAFT, kind: 'daily', interval: '3' };
+  assert.equal(changeRepeatKind(dailyDraft, 'weekdays', { isEndDateFixed: false }).interval, '1');
+});

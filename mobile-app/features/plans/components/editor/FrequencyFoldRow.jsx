@@ -4,7 +4,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field, FoldRow, NumberField, SwitchRow } from '../../../../components';
 import { useRepeatFormat } from '../../hooks/useRepeatFormat';
-import { useRepeatKind } from '../../hooks/useRepeatKind';
+import { useSchedule } from '../../hooks/useSchedule';
 
 /** The interval of a daily or weekly rule, and the switch that limits a daily one to school days. */
 export default function FrequencyFoldRow() {
@@ -12,7 +12,7 @@ export default function FrequencyFoldRow() {
   const { formatFrequency } = useRepeatFormat();
   const { control } = useFormContext();
   const { errors } = useFormState({ control });
-  const [kind, setKind] = useRepeatKind();
+  const { kind, setKind } = useSchedule();
   const [interval, region] = useWatch({ control, name: ['repeat.interval', 'repeat.region'] });
 
   return (

@@ -75,7 +75,12 @@ export default function MonthDayPicker({
 }
 
 const styles = StyleSheet.create({
-  grid: { maxWidth: 7 * (SIZES.touchTarget + SPACING.sm), flexDirection: 'row', flexWrap: 'wrap' },
+  grid: {
+    maxWidth: 7 * (SIZES.touchTarget + SPACING.sm),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
   cell: { padding: SPACING.xxs },
   // Seven columns, or fewer where the minimum width of a touch target takes precedence.
   day: { width: '14.28%' },

@@ -1,4 +1,3 @@
-import { moveRepeatStart } from '@plumjar/core';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,30 +9,22 @@ import {
   WeekdayPicker,
 } from '../../../../components';
 import { useSetting } from '../../../../hooks';
-import { useRepeatKind } from '../../hooks/useRepeatKind';
+import { useSchedule } from '../../hooks/useSchedule';
 import MonthDaysField from './MonthDaysField';
 import RepeatPreview from './RepeatPreview';
 
 const SEGMENT_KINDS = ['none', 'daily', 'weekdays', 'monthDays'];
 
-/** A plan's date or repeat rule. The date and the rule's start date always hold the same value. */
+/** A plan's date or repeat rule. */
 export default function ScheduleCard() {
   const { t } = useTranslation();
-  const { control, getFieldState, getValues, setValue, trigger } = useFormContext();
-  const [kind, setKind] = useRepeatKind();
+  const { control } = useFormContext();
+  const { kind, setKind, setDate } = useSchedule();
   const weekStart = useSetting('weekStart');
   const segmentKind = kind === 'schoolDays' ? 'daily' : kind;
 
   function handleSegmentChange(nextKind) {
     if (nextKind !== segmentKind) setKind(nextKind);
-  }
-
-  function handleDateChange(date) {
-    const isEndDateFixed = getFieldState('repeat.endDate').isTouched;
-    const repeat = moveRepeatStart(getValues('repeat'), date, { isEndDateFixed });
-    setValue('date', date, { shouldDirty: true });
-    setValue('repeat', repeat, { shouldDirty: true });
-    trigger(['date', 'repeat']);
   }
 
   return (
@@ -61,7 +52,7 @@ export default function ScheduleCard() {
           name="date"
           component={DateField}
           label={t('plans.fields.date')}
-          onChange={handleDateChange}
+          onChange={setDate}
         />
       ) : (
         <>
@@ -71,7 +62,7 @@ export default function ScheduleCard() {
               name="repeat.startDate"
               component={DateField}
               label={t('plans.fields.startDate')}
-              onChange={handleDateChange}
+              onChange={setDate}
             />
             <Field
               control={control}
