@@ -1,5 +1,5 @@
 // The development entry point: the real app, with stand-ins for the services that need an account.
-import { registerWidgetTask } from '@plumjar/mobile-app/platform';
+import { completeSignInPopup, registerWidgetTask } from '@plumjar/mobile-app/platform';
 import { registerRootComponent } from 'expo';
 import { createDevServices } from './createDevServices';
 import DevApp from './panel/DevApp';
@@ -7,4 +7,5 @@ import DevApp from './panel/DevApp';
 const services = createDevServices();
 
 registerWidgetTask();
-registerRootComponent(() => <DevApp services={services} />);
+const isSignInPopup = completeSignInPopup();
+if (!isSignInPopup) registerRootComponent(() => <DevApp services={services} />);

@@ -1,9 +1,10 @@
 // The production entry point.
 import { registerRootComponent } from 'expo';
 import App from './app/App';
-import { createPlatformServices, registerWidgetTask } from './platform';
+import { completeSignInPopup, createPlatformServices, registerWidgetTask } from './platform';
 
 const services = createPlatformServices();
 
 registerWidgetTask();
-registerRootComponent(() => <App services={services} />);
+const isSignInPopup = completeSignInPopup();
+if (!isSignInPopup) registerRootComponent(() => <App services={services} />);

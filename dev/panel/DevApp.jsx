@@ -19,7 +19,7 @@ export default function DevApp({ services }) {
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>{!isBusy && <App services={services} />}</View>
-      <DevPanel isBusy={isBusy} onCommand={handleCommand} />
+      <DevPanel fakeBackend={services.fakeBackend} isBusy={isBusy} onCommand={handleCommand} />
     </View>
   );
 }

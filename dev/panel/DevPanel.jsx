@@ -1,22 +1,23 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { DEV_COMMANDS } from './devCommands';
+import FakeBackendControls from './FakeBackendControls';
+import PanelButton from './PanelButton';
 
 /** Takes its own row in the layout, so it covers no control. */
-export default function DevPanel({ isBusy, onCommand }) {
+export default function DevPanel({ fakeBackend, isBusy, onCommand }) {
   return (
     <View role="toolbar" aria-label="Dev panel" style={styles.panel}>
-      <Text style={[styles.text, styles.title]}>DEV</Text>
+      <Text style={styles.title}>DEV</Text>
       {DEV_COMMANDS.map(({ label, runCommand }) => (
-        <Pressable
+        <PanelButton
           key={label}
-          role="button"
-          disabled={isBusy}
+          label={label}
+          isDisabled={isBusy}
           onPress={() => onCommand(runCommand)}
-        >
-          <Text style={styles.text}>{label}</Text>
-        </Pressable>
+        />
       ))}
+      {fakeBackend && <FakeBackendControls fakeBackend={fakeBackend} />}
     </View>
   );
 }
@@ -29,6 +30,5 @@ const styles = StyleSheet.create({
     paddingBottom: initialWindowMetrics?.insets.bottom,
     backgroundColor: '#1E293B',
   },
-  text: { padding: 8, color: '#F1F5F9', fontSize: 12 },
-  title: { color: '#FCD34D', fontWeight: '700' },
+  title: { padding: 8, color: '#FCD34D', fontSize: 12, fontWeight: '700' },
 });

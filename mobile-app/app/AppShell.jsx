@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptHost, ToastHost } from '../components';
+import { SignInPromptHost } from '../features/account';
 import { ParentLockHost } from '../features/parentLock';
 import { useTheme } from '../hooks';
 import BackgroundTasks from './BackgroundTasks';
@@ -31,6 +32,7 @@ export default function AppShell() {
       <ParentLockHost>
         <RootNavigator />
         <BackgroundTasks />
+        <SignInPromptHost />
         <PromptHost />
         <ToastHost />
       </ParentLockHost>

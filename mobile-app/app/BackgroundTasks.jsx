@@ -1,3 +1,4 @@
+import { useBackgroundSync } from '../features/account';
 import { useEntitlementRefresh } from '../features/plus';
 import { useReminderScheduling, useReminderTaps } from '../features/reminders';
 import { useWidgetUpdates } from '../features/widgets';
@@ -5,6 +6,7 @@ import { useClockRefresh } from './useClockRefresh';
 
 /** Runs what follows the stores for as long as the app is open. It renders nothing. */
 export default function BackgroundTasks() {
+  useBackgroundSync();
   useClockRefresh();
   useEntitlementRefresh();
   useReminderScheduling();

@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { createSyncEngine } from '../features/account';
 import { changeLanguage } from '../i18n';
 import { openStores } from '../store/openStores';
 import { NewerFormatError } from '../store/shardStorage';
@@ -12,7 +13,13 @@ async function startApp(services, onBlocked) {
     const stores = await openStores(services);
     // Before the first screen renders, so that it never shows in the system's language first.
     await changeLanguage(stores.settingsStore.getState().language);
-    return { status: 'ready', appContext: { services, stores } };
+    const syncEngine = createSyncEngine({
+      ...services,
+      familyStore: stores.familyStore,
+      timers: globalThis,
+      getRandomFraction: Math.random,
+    });
+    return { status: 'ready', appContext: { services, stores: { ...stores, syncEngine } } };
   } catch (error) {
     console.warn('Failed to open storage', error);
     return { status: error instanceof NewerFormatError ? 'newerFormat' : 'failed' };

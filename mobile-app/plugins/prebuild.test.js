@@ -10,6 +10,10 @@ import { after, before, test } from 'node:test';
 const APP_DIRECTORY = path.join(import.meta.dirname, '..');
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const WIDGET_NAMES = ['PlansWidget', 'BalanceWidget'];
+const SIGN_IN_SETTINGS = {
+  EXPO_PUBLIC_GOOGLE_IOS_URL_SCHEME: 'com.googleusercontent.apps.test',
+  EXPO_PUBLIC_ANDROID_REDIRECT_URL: 'https://example.org/android/sign-in',
+};
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'plumjar-prebuild-'));
 
@@ -37,7 +41,13 @@ before(() => {
   );
   execFileSync(process.execPath, [EXPO_CLI_PATH, 'prebuild', '--no-install'], {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    env: {
+      ...process.env,
+      ...SIGN_IN_SETTINGS,
+      CI: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+    },
     stdio: 'pipe',
   });
 });
@@ -83,6 +93,21 @@ test('the iOS app and its widget extension share an app group', () => {
 test('both platforms register the URL scheme', () => {
   assert.match(readIosFile('Plumjar/Info.plist'), /<string>plumjar<\/string>/);
   assert.match(readAndroidFile('AndroidManifest.xml'), /android:scheme="plumjar"/);
+});
+
+test('the iOS app has the Sign in with Apple entitlement', () => {
+  assert.match(readIosFile('Plumjar/Plumjar.entitlements'), /com\.apple\.developer\.applesignin/);
+});
+
+test("iOS registers Google's URL scheme from the settings", () => {
+  assert.match(readIosFile('Plumjar/Info.plist'), /com\.googleusercontent\.apps\.test/);
+});
+
+test('Android registers the sign-in redirect as a verified App Link', () => {
+  const [filter] = readAndroidFile('AndroidManifest.xml').match(
+    /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s,
+  );
+  assert.match(filter, /android:host="example\.org" android:path="\/android\/sign-in"/);
 });
 
 test('the Android manifest requests only permissions that the app uses', () => {

@@ -6,5 +6,5 @@ export const AppContext = createContext(null);
 /** @returns {import('./interfaces.js').Services} */
 export const useServices = () => useContext(AppContext).services;
 
-/** The result of store/openStores.js. */
+/** The result of store/openStores.js, and `syncEngine`. */
 export const useStores = () => useContext(AppContext).stores;

@@ -19,12 +19,16 @@
 /**
  * @typedef {object} Services
  * @property {AcquireStorageLock} acquireStorageLock
+ * @property {import('./backend.js').Backend} [backend] Absent in a build without a backend address.
  * @property {import('./billing.js').Billing} [billing] Absent in a build that sells nothing.
  * @property {import('./biometrics.js').Biometrics} biometrics
  * @property {() => string} createId Returns a random UUID.
+ * @property {import('./deviceStatus.js').DeviceStatus} deviceStatus
  * @property {() => Date} getCurrentTime
+ * @property {import('./identity.js').Identity} identity
  * @property {import('./imagePicker.js').ImagePicker} imagePicker
  * @property {import('./notifier.js').Notifier} notifier
+ * @property {import('./secureStore.js').SecureStore} secureStore
  * @property {KeyValueStorage} storage
  * @property {import('./widgets.js').Widgets | null} widgets Null in a browser.
  */

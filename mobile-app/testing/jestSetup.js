@@ -30,6 +30,10 @@ NativeModules.AndroidWidget = {
 
 Object.assign(globalThis.expo.modules, NATIVE_NOTIFICATION_MODULES);
 beforeEach(resetNotificationSystem);
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+}));
 
 require('react-native-reanimated').setUpTests();
 

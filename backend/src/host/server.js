@@ -17,7 +17,7 @@ import { registerRateLimit } from './rateLimit.js';
  * @property {string} databaseUrl
  * @property {Record<string, { issuers: string[], audiences: string[], jwksUrl: string }>} providers
  * @property {number} [rateLimit] The most requests a minute from one account or client address.
- * @property {string[]} [corsOrigins] Origins whose pages may call the server.
+ * @property {(string | RegExp)[]} [corsOrigins] Origins whose pages may call the server.
  * @property {string[]} [trustedProxies] Addresses or CIDR ranges that may set X-Forwarded-For.
  * @property {number} [poolSize] The most database connections.
  * @property {string} [logLevel]

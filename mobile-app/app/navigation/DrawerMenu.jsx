@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Logo } from '../../components';
 import { SPACING } from '../../constants';
+import { SyncAlertBanner } from '../../features/account';
 import { useLayout, useTheme, useUpdateSettings } from '../../hooks';
 import DrawerLink from './DrawerLink';
 import { DRAWER_ROUTES, TAB_ROUTES } from './routes';
@@ -62,6 +63,7 @@ export default function DrawerMenu({ state, navigation }) {
           <Logo />
           <AppText variant="title">{t('common.appName')}</AppText>
         </View>
+        <SyncAlertBanner onPress={() => openScreen('Account')} style={styles.alert} />
         <DrawerLink
           icon={TAB_ROUTES.Week.icon}
           label={t('shell.weekBoard')}
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     marginBottom: SPACING.sm,
   },
+  alert: { marginBottom: SPACING.sm },
   groupTitle: { paddingHorizontal: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
   footer: { marginTop: 'auto', paddingTop: SPACING.sm, borderTopWidth: 1 },
 });

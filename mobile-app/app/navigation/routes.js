@@ -12,6 +12,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
 import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
+import { AccountScreen } from '../../features/account';
 import { CalendarScreen } from '../../features/calendar';
 import { ExcuseEditorScreen, ExcusesScreen } from '../../features/excuses';
 import { GiftEditorScreen, GiftsScreen } from '../../features/gifts';
@@ -104,6 +105,7 @@ export const DRAWER_ROUTES = {
 
 /** @type {Record<string, Route>} In alphabetical order. */
 export const STACK_ROUTES = {
+  Account: { path: 'settings/account', screen: AccountScreen },
   AdjustPoints: { path: 'ledger/adjust', screen: AdjustPointsScreen, needsMember: true },
   ApplyTemplate: {
     path: 'templates/:templateId/apply',

@@ -4,6 +4,7 @@ import { playHaptic, showToast } from '../../../components';
 import { useBusyHandler, useUpdateSettings } from '../../../hooks';
 import { useServices, useStores } from '../../../services/AppContext';
 import { PurchaseCancelledError } from '../../../services/billing';
+import { useRequireSignIn } from '../../account';
 
 /** Buying and restoring. The cached entitlement changes only when the store grants Plus. */
 export function usePurchases() {
@@ -11,6 +12,7 @@ export function usePurchases() {
   const { billing } = useServices();
   const { clockStore } = useStores();
   const updateSettings = useUpdateSettings();
+  const requireSignIn = useRequireSignIn();
 
   async function saveEntitlement(requestType, entitlement) {
     if (!isPlusActive(entitlement, clockStore.readClock().now)) {
@@ -22,6 +24,7 @@ export function usePurchases() {
   }
 
   const [runRequest, isBusy] = useBusyHandler(async (requestType, requestEntitlement) => {
+    if (!(await requireSignIn(t('plus.signInReason')))) return;
     try {
       await saveEntitlement(requestType, await requestEntitlement());
     } catch (error) {

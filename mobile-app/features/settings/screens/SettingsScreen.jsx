@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Cloud from 'lucide-react-native/icons/cloud';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Screen, TitleBar } from '../../../components';
+import { AccountRow } from '../../account';
 import { PlusCard } from '../../plus';
 import DisplaySettings from '../components/DisplaySettings';
 import LocaleSettings from '../components/LocaleSettings';
@@ -19,11 +19,7 @@ export default function SettingsScreen({ navigation }) {
       <PlusCard />
       <SettingsGroup title={t('settings.groups.data')}>
         <Card isList>
-          <ListRow
-            icon={Cloud}
-            title={t('settings.account')}
-            onPress={() => navigation.navigate('Account')}
-          />
+          <AccountRow />
           <ListRow
             icon={HardDriveDownload}
             title={t('settings.backup')}
