@@ -23,7 +23,9 @@ function RedemptionActions({ redemption }) {
     const isConfirmed = await confirm({
       icon: Undo2,
       title: t('gifts.cancelTitle', { name }),
-      message: t('gifts.cancelMessage', { count: cost }),
+      message: t(isHandedOver ? 'gifts.cancelHandedOverMessage' : 'gifts.cancelMessage', {
+        count: cost,
+      }),
       cancelLabel: t('gifts.keep'),
     });
     if (isConfirmed) await dispatchAction(cancelRedemption, { redemptionRef });

@@ -1,9 +1,7 @@
 import { getRedemptionPage } from '@plumjar/core';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Skeleton } from '../../../components';
-import { SIZES, SPACING } from '../../../constants';
 import { usePagedQuery } from '../../../hooks';
 import RedemptionCard from './RedemptionCard';
 
@@ -13,7 +11,7 @@ export default function RedemptionHistory({ memberId }) {
   const { t } = useTranslation();
   const { page, loadMore } = usePagedQuery(getRedemptionPage, { memberId }, PAGE_SIZE);
 
-  if (!page) return <Skeleton count={3} height={138} style={styles.list} />;
+  if (!page) return <Skeleton count={3} height={138} />;
   if (page.redemptions.length === 0) {
     return (
       <EmptyState
@@ -25,15 +23,11 @@ export default function RedemptionHistory({ memberId }) {
   }
 
   return (
-    <View style={styles.list}>
+    <>
       {page.redemptions.map((redemption) => (
         <RedemptionCard key={redemption.id} redemption={redemption} />
       ))}
       {page.hasMore && <Button variant="text" label={t('common.showMore')} onPress={loadMore} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: SIZES.contentMaxWidth, alignSelf: 'center', gap: SPACING.md },
-});

@@ -27,7 +27,7 @@ export default function AdjustPointsScreen() {
   const balance = useFirstResult(useFamilyQuery(getBalance, member.id));
   const { control, formState, handleSubmit } = useEditorForm({
     schema: adjustmentDraftSchema,
-    defaultValues: { delta: '+', note: '' },
+    defaultValues: { delta: '+1', note: '' },
   });
   const { leaveEditor } = useDiscardGuard(formState.isDirty);
   const delta = parseAdjustmentDelta(useWatch({ control, name: 'delta' }));

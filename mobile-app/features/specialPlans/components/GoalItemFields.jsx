@@ -15,7 +15,7 @@ import {
   SectionTitle,
   TextField,
 } from '../../../components';
-import { SIZES } from '../../../constants';
+import { SIZES, SPACING } from '../../../constants';
 
 /**
  * The form's `items`. Reordering is a separate mode, because its handle and buttons would leave no
@@ -98,5 +98,5 @@ export default function GoalItemFields({ control, hasError, scrollRef }) {
 
 const styles = StyleSheet.create({
   // Reserves the mode button's height, so that the fields do not move when it appears.
-  heading: { minHeight: SIZES.touchTarget, marginVertical: -8 },
+  heading: { minHeight: SIZES.touchTarget, marginVertical: -SPACING.sm },
 });

@@ -101,7 +101,7 @@ export default function SpecialPlanForm({ view }) {
           />
         </FieldRow>
         {view?.status === 'achieved' ? (
-          <FieldFrame label={t('specialPlans.points')} hint={t('refusals.achievedPointsFixed')}>
+          <FieldFrame label={t('specialPlans.points')} hint={t('specialPlans.fixedPointsHint')}>
             <Points value={view.specialPlan.points} />
           </FieldFrame>
         ) : (
