@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import ListRow from './ListRow';
 
 /**
- * A row that expands to show optional fields.
+ * A row that expands to show optional fields. Other props go to ListRow.
  *
  * @param {object} props
  * @param {string} props.title
@@ -23,6 +23,7 @@ export default function FoldRow({
   isInitiallyOpen = false,
   hasError = false,
   children,
+  ...rowProps
 }) {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
@@ -38,6 +39,7 @@ export default function FoldRow({
         summary={summary}
         accessory={<Chevron size={SIZES.icon} color={colors.text} />}
         onPress={() => setIsOpen(!isOpen)}
+        {...rowProps}
       />
       {isOpen && <View style={styles.content}>{children}</View>}
     </View>

@@ -91,6 +91,8 @@ export default function ReorderList({
       rowGap={SPACING.sm}
       activeItemScale={1.02}
       dragActivationDelay={0}
+      // The default cancels a drag that moves 5 points within its first frame.
+      dragActivationFailOffset={SIZES.touchTarget}
       enableActiveItemSnap={false}
       overDrag="vertical"
       itemEntering={null}

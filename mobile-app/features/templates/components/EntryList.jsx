@@ -2,18 +2,27 @@ import { LIMITS } from '@plumjar/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { get, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AlertText, Button, Card, FoldRow, SectionTitle } from '../../../components';
+import { AlertText, Button, Card, EmojiTile, FoldRow, SectionTitle } from '../../../components';
 import { translateValidationMessage } from '../../../i18n';
 
 /** Folded to its title, unless it is new or invalid. */
-function EntryCard({ titleName, placeholder, hasError, onRemove, children }) {
+function EntryCard({ path, summarizeEntry, placeholder, hasError, onRemove, children }) {
   const { t } = useTranslation();
-  const typedTitle = useWatch({ name: titleName })?.trim();
+  // A removed entry has no value during its last render.
+  const summary = summarizeEntry(useWatch({ name: path }) ?? {});
+  const typedTitle = summary.title?.trim();
   const title = typedTitle || placeholder;
 
   return (
     <Card isList>
-      <FoldRow title={title} isInitiallyOpen={!typedTitle} hasError={hasError}>
+      <FoldRow
+        aria-label={title}
+        leading={summary.emoji ? <EmojiTile emoji={summary.emoji} size={36} /> : null}
+        summary={summary.detail}
+        title={title}
+        isInitiallyOpen={!typedTitle}
+        hasError={hasError}
+      >
         {children}
         <Button
           variant="danger"
@@ -31,11 +40,11 @@ function EntryCard({ titleName, placeholder, hasError, onRemove, children }) {
  *
  * @param {object} props
  * @param {'items' | 'gifts'} props.name
- * @param {string} props.titleKey The entry's field that names it.
+ * @param {(entry: object) => { title: string, emoji?: string, detail?: string }} props.summarizeEntry
  * @param {() => object} props.createEntry
  * @param {React.ElementType} props.fieldsComponent Receives the entry's form path as `path`.
  */
-export default function EntryList({ name, titleKey, createEntry, fieldsComponent: Fields }) {
+export default function EntryList({ name, summarizeEntry, createEntry, fieldsComponent: Fields }) {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ name });
   const { errors } = useFormState({ name });
@@ -47,7 +56,8 @@ export default function EntryList({ name, titleKey, createEntry, fieldsComponent
       {fields.map(({ id }, index) => (
         <EntryCard
           key={id}
-          titleName={`${name}.${index}.${titleKey}`}
+          path={`${name}.${index}`}
+          summarizeEntry={summarizeEntry}
           placeholder={t(`templates.editor.${name}.untitled`)}
           hasError={Boolean(get(errors, `${name}.${index}`))}
           onRemove={() => remove(index)}
@@ -61,7 +71,7 @@ export default function EntryList({ name, titleKey, createEntry, fieldsComponent
         icon={Plus}
         label={t(`templates.editor.${name}.add`)}
         isDisabled={fields.length >= LIMITS.templateItemCount}
-        onPress={() => append(createEntry(), { focusName: `${name}.${fields.length}.${titleKey}` })}
+        onPress={() => append(createEntry(), { shouldFocus: false })}
       />
     </>
   );

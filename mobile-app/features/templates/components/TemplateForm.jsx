@@ -17,6 +17,9 @@ import EntryList from './EntryList';
 import GiftFields from './GiftFields';
 import ItemFields from './ItemFields';
 
+const summarizeItem = ({ title, emoji, time }) => ({ title, emoji, detail: time });
+const summarizeGift = ({ name, icon, cost }) => ({ title: name, emoji: icon, detail: `★ ${cost}` });
+
 /** Without `templateId`, saving creates a template. */
 export default function TemplateForm({ templateId, initialDraft }) {
   const { t } = useTranslation();
@@ -55,13 +58,13 @@ export default function TemplateForm({ templateId, initialDraft }) {
         </Card>
         <EntryList
           name="items"
-          titleKey="title"
+          summarizeEntry={summarizeItem}
           createEntry={createTemplateItemDraft}
           fieldsComponent={ItemFields}
         />
         <EntryList
           name="gifts"
-          titleKey="name"
+          summarizeEntry={summarizeGift}
           createEntry={createTemplateGiftDraft}
           fieldsComponent={GiftFields}
         />

@@ -75,6 +75,6 @@ export default function TemplatesScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  ownTemplate: { paddingVertical: SPACING.sm },
+  ownTemplate: { paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
   builtInTitle: { marginTop: SPACING.sm },
 });
