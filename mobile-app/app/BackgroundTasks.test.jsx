@@ -2,6 +2,7 @@ import { getPlanRef, toInstant } from '@plumjar/core';
 import { TestFamily } from '@plumjar/core/testing/testFamily';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
+import { createMemoryNotifier } from '../../dev/standIns/memoryNotifier';
 import { JOB_DELAY_MS } from '../store/backgroundJob';
 import {
   NATIVE_PERMISSIONS,
@@ -41,6 +42,14 @@ describe('reminders', () => {
 
     await changeAppState('background');
     expect(notificationSystem.requestsById.size).toBe(0);
+  });
+
+  test('a tap on a delivered reminder opens the plan', async () => {
+    const notifier = createMemoryNotifier({ startTime: toInstant('2027-01-11') });
+    await launchApp({ services: { notifier, getCurrentTime: notifier.getCurrentTime } });
+    notifier.advanceClockTo(toInstant('2027-01-11', '18:00'));
+    await act(async () => notifier.tapNotification(notifier.deliveredNotifications[0]));
+    expect(screen.getByText('Mark not done')).toBeOnTheScreen();
   });
 
   test('a tap that launches the app opens the plan', async () => {

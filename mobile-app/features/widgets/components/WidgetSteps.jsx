@@ -15,7 +15,9 @@ export default function WidgetSteps({ platform }) {
       <Card>
         {STEP_KEYS.map((stepKey, index) => (
           <View key={stepKey} style={styles.step}>
-            <Badge tone="primary" label={String(index + 1)} />
+            <View style={styles.number}>
+              <Badge tone="primary" label={String(index + 1)} />
+            </View>
             <AppText variant="small" style={styles.text}>
               {t(`widgets.${platform}.${stepKey}`)}
             </AppText>
@@ -27,6 +29,7 @@ export default function WidgetSteps({ platform }) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  number: { minWidth: 28, alignItems: 'flex-start' },
   text: { flex: 1 },
 });
