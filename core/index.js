@@ -1,6 +1,10 @@
 // Plumjar's rules as pure functions, shared by the app and the backend.
 export * from './actions/executeAction.js';
 export * from './actions/Refusal.js';
+export * from './backup/backupFormat.js';
+export * from './backup/restoreBackup.js';
+export * from './backup/serializeBackup.js';
+export * from './backup/validateBackup.js';
 export * from './calendar/holidays.js';
 export * from './calendar/lunarDate.js';
 export * from './calendar/periods.js';
@@ -8,6 +12,7 @@ export * from './calendar/planGroups.js';
 export * from './calendar/planMarkers.js';
 export * from './dates/localDate.js';
 export * from './excuses/excuses.js';
+export * from './export/exportQueries.js';
 export * from './gifts/giftActions.js';
 export * from './gifts/giftQueries.js';
 export * from './gifts/redemptionActions.js';

@@ -15,7 +15,7 @@ const isMemberDeleted = (snapshot, id) => findRecord(snapshot, 'members', { id }
  * A later edit can bring a deleted member back. The server corrected none of that member's
  * subjects in between, so they are sent again for it to check.
  */
-function requeueRevivedMembers(previousSnapshot, snapshot, members = []) {
+export function requeueRevivedMembers(previousSnapshot, snapshot, members = []) {
   const shardKeys = members
     .filter(({ id }) => isMemberDeleted(previousSnapshot, id) && !isMemberDeleted(snapshot, id))
     .flatMap(({ id }) => [FAMILY_SHARD_KEY, ...listMemberShardKeys(snapshot, id, () => true)]);

@@ -8,10 +8,10 @@ import { EMPTY_SNAPSHOT, getAllRecords } from '../snapshot/readSnapshot.js';
 import { applyLocalChanges } from '../snapshot/writeSnapshot.js';
 import { indexMemberIds } from './findPairs.js';
 
-const REFERENCE_FIELDS = ['memberId', 'tagId', 'parentId'];
+export const REFERENCE_FIELDS = ['memberId', 'tagId', 'parentId'];
 
 /** Keeps `updatedAt`: a new id is not an edit, and must not win over another device's edit. */
-function rewriteIds({ collection, record }, cloudIdsByLocalId, cloudMemberIds) {
+export function rewriteIds({ collection, record }, cloudIdsByLocalId, cloudMemberIds) {
   const nextRecord = { ...record };
   for (const field of REFERENCE_FIELDS) {
     const cloudId = cloudIdsByLocalId.get(record[field]);

@@ -15,6 +15,12 @@ export const indexBy = (items, getKey) =>
 
 export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 
+export function splitIntoBatches(items, batchSize) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
 /** Caches a result for as long as its immutable argument is alive. */
 export function memoizeByIdentity(compute) {
   const results = new WeakMap();

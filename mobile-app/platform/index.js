@@ -4,8 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import { createBackendClient } from './backendClient';
 import { biometrics } from './biometrics';
 import { createDeviceStatus } from './deviceStatus';
+import { files } from './files';
 import { imagePicker } from './imagePicker';
 import { createNotifier } from './notifier';
+import { printer } from './printer';
 import { createSecureStore } from './secureStore';
 import { readAccountConfig } from './signIn/accountConfig';
 import { createIdentity } from './signIn/identity';
@@ -27,10 +29,12 @@ export function createPlatformServices({ backendUrl, signInClients } = readAccou
     biometrics,
     createId: randomUUID,
     deviceStatus: createDeviceStatus(),
+    files,
     getCurrentTime: () => new Date(),
     identity: createIdentity(signInClients),
     imagePicker,
     notifier: createNotifier(),
+    printer,
     secureStore: createSecureStore(storage),
     storage,
     widgets: createWidgets(),

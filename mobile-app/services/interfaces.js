@@ -24,11 +24,13 @@
  * @property {import('./biometrics.js').Biometrics} biometrics
  * @property {() => string} createId Returns a random UUID.
  * @property {import('./deviceStatus.js').DeviceStatus} deviceStatus
+ * @property {import('./files.js').Files} files
  * @property {() => Date} getCurrentTime
  * @property {import('./identity.js').Identity} identity
  * @property {import('./imagePicker.js').ImagePicker} imagePicker
  * @property {import('./notifier.js').Notifier} notifier
  * @property {import('./secureStore.js').SecureStore} secureStore
+ * @property {import('./printer.js').Printer} printer
  * @property {KeyValueStorage} storage
  * @property {import('./widgets.js').Widgets | null} widgets Null in a browser.
  */

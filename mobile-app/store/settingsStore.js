@@ -8,14 +8,17 @@ export const SETTINGS_KEY = 'settings';
 export const DEFAULT_SETTINGS = {
   activeMemberId: null,
   appearance: 'system',
+  backupNudge: null,
   customColor: null,
   entitlement: null,
   fontScale: 1,
   holidayRegion: 'CN',
   isReminderNoticeDismissed: false,
   language: 'system',
+  lastBackupAt: null,
   lockOffer: 'pending', // Then 'open', then 'closed'.
   mutedMemberIds: [],
+  paperSize: null, // Follows the device's region until it is chosen.
   parentLock: null,
   pinResetAt: null,
   showsLunarDates: true,

@@ -1,11 +1,12 @@
 // Lays shards out in a key-value store. The index names every key in use, so writing it commits.
-import { parseShard, serializeShard } from '@plumjar/core';
+import { parseShard, serializeShard, splitIntoBatches } from '@plumjar/core';
 
 export const STORAGE_FORMAT_VERSION = 1;
 
 // Android cannot read a value over 2 MB, and a UTF-16 unit takes up to 3 bytes.
 const MAX_PART_LENGTH = 600_000;
 const MAX_SHARDS_PER_WRITE = 16;
+const MAX_SHARDS_PER_READ = 32;
 
 /**
  * @typedef {object} StorageIndex
@@ -74,13 +75,22 @@ export function createShardStorage(storage, namespace = 'records') {
     return index;
   }
 
-  async function readShards(index, shardKeys) {
+  async function readShardBatch(index, shardKeys) {
     const partKeyLists = shardKeys.map((key) => listPartKeys(key, index.locations[key]));
     const values = await storage.getMany(partKeyLists.flat());
     const missingKey = partKeyLists.flat().find((key) => values[key] == null);
     if (missingKey) throw new Error(`Missing storage key ${missingKey}`);
     const shards = partKeyLists.map((keys) => parseShard(keys.map((key) => values[key]).join('')));
     return Object.fromEntries(shardKeys.map((key, position) => [key, shards[position]]));
+  }
+
+  /** Reads in batches, because years of shards in one reply would exhaust Android's Java heap. */
+  async function readShards(index, shardKeys) {
+    const shards = {};
+    for (const batch of splitIntoBatches(shardKeys, MAX_SHARDS_PER_READ)) {
+      Object.assign(shards, await readShardBatch(index, batch));
+    }
+    return shards;
   }
 
   function encodeShards(shardEntries, getSlot) {

@@ -1,9 +1,9 @@
 import { listMembers } from '@plumjar/core';
 import { useStore } from 'zustand';
 import { AppErrorBoundary } from '../../components';
-import { FirstRunScreen } from '../../features/members';
 import { ParentGate } from '../../features/parentLock';
 import { useStores } from '../../services/AppContext';
+import FirstRun from './FirstRun';
 
 const selectHasMembers = ({ snapshot }) => listMembers(snapshot).length > 0;
 
@@ -14,7 +14,7 @@ export default function RouteGate({ route, children }) {
 
   const screen =
     route.needsMember && !hasMembers ? (
-      <FirstRunScreen />
+      <FirstRun />
     ) : (
       <AppErrorBoundary>{children}</AppErrorBoundary>
     );

@@ -7,12 +7,14 @@ import Gift from 'lucide-react-native/icons/gift';
 import House from 'lucide-react-native/icons/house';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Printer from 'lucide-react-native/icons/printer';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
 import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
 import { AccountScreen } from '../../features/account';
+import { BackupScreen, PrintWeekScreen, SpreadsheetScreen } from '../../features/backup';
 import { CalendarScreen } from '../../features/calendar';
 import { ExcuseEditorScreen, ExcusesScreen } from '../../features/excuses';
 import { GiftEditorScreen, GiftsScreen } from '../../features/gifts';
@@ -100,6 +102,13 @@ export const DRAWER_ROUTES = {
     group: 'manage',
     needsMember: true,
   },
+  PrintWeek: {
+    path: 'print',
+    screen: PrintWeekScreen,
+    icon: Printer,
+    group: 'manage',
+    needsMember: true,
+  },
   Settings: { path: 'settings', screen: SettingsScreen, icon: Settings, group: 'manage' },
 };
 
@@ -112,6 +121,7 @@ export const STACK_ROUTES = {
     screen: ApplyTemplateScreen,
     needsMember: true,
   },
+  Backup: { path: 'settings/backup', screen: BackupScreen },
   Colors: { path: 'settings/colors', screen: ColorsScreen },
   CustomColor: { path: 'settings/colors/custom', screen: CustomColorScreen },
   EditGift: { path: 'gifts/:giftId', screen: GiftEditorScreen, needsMember: true },
@@ -145,6 +155,7 @@ export const STACK_ROUTES = {
     screen: SpecialPlanDetailScreen,
     ...FOR_EVERYONE,
   },
+  Spreadsheet: { path: 'settings/backup/spreadsheet', screen: SpreadsheetScreen },
   TabOrder: { path: 'settings/tabs', screen: TabOrderScreen },
   Widgets: { path: 'settings/widgets', screen: WidgetsScreen },
 };

@@ -1,11 +1,7 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants';
-import { useLayout } from '../../hooks/useLayout';
-import Button from '../controls/Button';
 import { useBusyHandler } from '../../hooks/useBusyHandler';
+import ConfirmButtons from './ConfirmButtons';
 import PromptSummary from './PromptSummary';
 import Sheet from './Sheet';
 
@@ -39,10 +35,7 @@ export default function ConfirmSheet({
   isConfirmDisabled = false,
   children,
 }) {
-  const { t } = useTranslation();
-  const { isCompact } = useLayout();
   const [handleConfirm, isBusy] = useBusyHandler(onConfirm);
-  const buttonStyle = !isCompact && styles.equalWidth;
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} hasHeader={false} isLocked={isBusy}>
@@ -54,32 +47,15 @@ export default function ConfirmSheet({
         message={message}
       />
       {children}
-      <View style={[styles.buttons, !isCompact && styles.row]}>
-        <Button
-          variant="neutral"
-          size="large"
-          label={cancelLabel ?? t('common.cancel')}
-          isDisabled={isBusy}
-          onPress={onClose}
-          style={buttonStyle}
-        />
-        <Button
-          variant={isDestructive ? 'dangerSolid' : 'primary'}
-          size="large"
-          label={confirmLabel ?? t('common.confirm')}
-          haptic={isDestructive ? 'warning' : 'medium'}
-          isBusy={isBusy}
-          isDisabled={isConfirmDisabled}
-          onPress={handleConfirm}
-          style={buttonStyle}
-        />
-      </View>
+      <ConfirmButtons
+        confirmLabel={confirmLabel}
+        cancelLabel={cancelLabel}
+        isBusy={isBusy}
+        isDestructive={isDestructive}
+        isConfirmDisabled={isConfirmDisabled}
+        onConfirm={handleConfirm}
+        onCancel={onClose}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: SPACING.md, marginTop: SPACING.xs },
-  row: { flexDirection: 'row' },
-  equalWidth: { flex: 1 },
-});

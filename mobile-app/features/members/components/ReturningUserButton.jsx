@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, chooseOption } from '../../../components';
 
 /** Brings an existing family to a new device before anyone creates its members a second time. */
-export default function ReturningUserButton() {
+export default function ReturningUserButton({ onRestore }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -21,7 +21,7 @@ export default function ReturningUserButton() {
       ],
     });
     if (source === 'account') navigation.navigate('Account', { from: 'firstRun' });
-    if (source === 'backup') navigation.navigate('Backup');
+    if (source === 'backup') onRestore();
   }
 
   return <Button variant="text" label={t('members.returning.action')} onPress={handlePress} />;

@@ -17,7 +17,7 @@ const FIRST_RUN_AVATAR_TYPES = ['emoji', 'color'];
 const FIRST_RUN_EMOJI = AVATAR_EMOJI.slice(0, 12);
 
 /** Stands in for every screen that needs a member, until there is one. */
-export default function FirstRunScreen() {
+export default function FirstRunScreen({ onRestore }) {
   const { t } = useTranslation();
   const dispatchAction = useDispatchAction();
   const openMainScreen = useOpenMainScreen();
@@ -41,7 +41,7 @@ export default function FirstRunScreen() {
               isBusy={isSaving}
               onPress={handleStart}
             />
-            <ReturningUserButton />
+            <ReturningUserButton onRestore={onRestore} />
           </>
         }
       >

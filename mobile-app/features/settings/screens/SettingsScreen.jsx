@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Screen, TitleBar } from '../../../components';
 import { AccountRow } from '../../account';
+import { useLastBackupText } from '../../backup';
 import { PlusCard } from '../../plus';
 import DisplaySettings from '../components/DisplaySettings';
 import LocaleSettings from '../components/LocaleSettings';
@@ -13,6 +14,7 @@ import SettingsGroup from '../components/SettingsGroup';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
+  const lastBackupText = useLastBackupText();
 
   return (
     <Screen header={<TitleBar leading="menu" isLarge title={t('routes.Settings')} />}>
@@ -23,6 +25,7 @@ export default function SettingsScreen({ navigation }) {
           <ListRow
             icon={HardDriveDownload}
             title={t('settings.backup')}
+            subtitle={lastBackupText}
             onPress={() => navigation.navigate('Backup')}
           />
           <ListRow

@@ -1,4 +1,5 @@
 export { default as account } from './account.json';
+export { default as backup } from './backup.json';
 export { default as calendar } from './calendar.json';
 export { default as colors } from './colors.json';
 export { default as common } from './common.json';

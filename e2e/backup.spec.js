@@ -1,0 +1,137 @@
+import { readFile } from 'node:fs/promises';
+import { deletePlan, getAllRecords } from '@plumjar/core';
+import { TestFamily, expect, test } from './support/fixtures.js';
+import { LOCKED_SETTINGS, getPinPrompt } from './support/parentLock.js';
+
+function createFamily() {
+  const family = new TestFamily();
+  const plan = family.addPlan();
+  family.completePlan(plan);
+  family.addGift();
+  return { family, plan };
+}
+
+const createBackupText = (family, replacer) =>
+  JSON.stringify(
+    { app: 'plumjar', version: 1, exportedAt: family.now, records: getAllRecords(family.snapshot) },
+    replacer,
+  );
+
+async function downloadFile(app, buttonName) {
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.pressButton(buttonName),
+  ]);
+  return readFile(await download.path(), 'utf8');
+}
+
+async function chooseBackup(app, text) {
+  const [fileChooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton('Restore a backup'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}
+
+async function restoreOnFirstRun(app, text) {
+  await app.pressButton('I already use Plumjar');
+  await chooseBackup(app, text);
+  await app.pressButton('Confirm');
+  await expect(app.getText('Backup restored').first()).toBeVisible();
+}
+
+async function wipeDevice({ page, origin }) {
+  await page.goto('about:blank');
+  const devToolsSession = await page.context().newCDPSession(page);
+  await devToolsSession.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+}
+
+async function readScreens(app) {
+  const texts = [];
+  for (const [path, loadedText] of [
+    ['/week', 'Piano'],
+    ['/gifts', 'Film'],
+    ['/ledger', 'Piano'],
+  ]) {
+    await app.goTo(path);
+    await expect(app.getText(loadedText)).toBeVisible();
+    texts.push(await app.page.locator('body').ariaSnapshot());
+  }
+  return texts;
+}
+
+test('back up, wipe and restore shows the same screens', async ({ app }) => {
+  await app.open('/settings/backup', createFamily());
+  const backupText = await downloadFile(app, 'Save a backup');
+  const expectedScreens = await readScreens(app);
+
+  await wipeDevice(app);
+  await app.goTo('/week');
+  await restoreOnFirstRun(app, backupText);
+  expect(await readScreens(app)).toEqual(expectedScreens);
+});
+
+test('a file without home months or ledger entries restores to the week board', async ({ app }) => {
+  const omitOptionalFields = (key, value) =>
+    ['homeMonth', 'ledgerEntries'].includes(key) ? undefined : value;
+  await app.open('/gifts');
+  await restoreOnFirstRun(app, createBackupText(createFamily().family, omitOptionalFields));
+  await expect(app.page).toHaveURL(/\/week$/);
+  await expect(app.getButton('Lee, 5 points')).toBeVisible();
+});
+
+test('Settings shows the date of the last backup', async ({ app }) => {
+  await app.open('/settings', createFamily());
+  await app.getText('No backup yet').click();
+  await downloadFile(app, 'Save a backup');
+  await app.pressButton('Back');
+  await expect(app.page.getByRole('button', { name: 'Last backup: 11 Jan 2027' })).toBeVisible();
+});
+
+test('a plan that was deleted since comes back with its points', async ({ app }) => {
+  const { family, plan } = createFamily();
+  const backupText = createBackupText(family);
+  family.runAction(deletePlan, { planRef: plan });
+  await app.open('/settings/backup', { family });
+  await chooseBackup(app, backupText);
+  await app.getByRole('switch', 'Bring back deleted items').click();
+  await app.pressButton('Confirm');
+  await expect(app.getDialog()).toBeHidden();
+  await app.goTo('/week');
+  await expect(app.getButton('Lee, 5 points')).toBeVisible();
+});
+
+test('a truncated file is refused with its cause', async ({ app }) => {
+  await app.open('/settings/backup');
+  await chooseBackup(app, createBackupText(createFamily().family).slice(0, -20));
+  await expect(app.getDialog()).toContainText('it was cut off');
+});
+
+test('a restore on first run asks for the PIN while the app is locked', async ({ app }) => {
+  await app.open('/week', { settings: LOCKED_SETTINGS });
+  await app.pressButton('I already use Plumjar');
+  await chooseBackup(app, createBackupText(createFamily().family));
+  await app.pressButton('Confirm');
+  await expect(getPinPrompt(app)).toBeVisible();
+});
+
+test('the ledger downloads as CSV', async ({ app }) => {
+  await app.open('/settings/backup/spreadsheet', createFamily());
+  expect(await downloadFile(app, 'Export CSV')).toContain(
+    'Lee,2027-01-11,09:00,Plan done,Piano,5,5',
+  );
+});
+
+test('a dismissed nudge stays away after a restart', async ({ app }) => {
+  const settings = { backupNudge: { dueDate: '2027-01-11', isDismissed: false } };
+  await app.open('/week', { ...createFamily(), settings });
+  await app.pressButton('No thanks');
+  await expect(app.getText('Time for a backup?')).toBeHidden();
+  await app.goTo('/week');
+  await expect(app.getText('Piano')).toBeVisible();
+  await expect(app.getText('Time for a backup?')).toBeHidden();
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, IconButton, ListRow } from '../../../components';
+import { useIsLocked, useSetting, useToday, useUpdateSettings } from '../../../hooks';
+import { useSyncState } from '../../account';
+import { useBackupHistory } from '../hooks/useBackupHistory';
+import { isNudgeDue } from '../services/backupNudge';
+
+/** A dismissible card for a signed-out family, shown once after a month without a backup. */
+export default function BackupNudge() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const updateSettings = useUpdateSettings();
+  const { rescheduleNudge } = useBackupHistory();
+  const nudge = useSetting('backupNudge');
+  const today = useToday();
+  const isLocked = useIsLocked();
+  const isSignedOut = useSyncState(({ status }) => status === 'signedOut');
+
+  useEffect(() => {
+    if (nudge === null) rescheduleNudge();
+  }, [nudge, rescheduleNudge]);
+
+  const dismissNudge = () => updateSettings({ backupNudge: { ...nudge, isDismissed: true } });
+
+  function handleAccept() {
+    dismissNudge();
+    navigation.navigate('Backup');
+  }
+
+  if (!isNudgeDue(nudge, { today, isSignedOut, isLocked })) return null;
+  return (
+    <Card isList>
+      <ListRow
+        icon={HardDriveDownload}
+        title={t('backup.nudge.title')}
+        subtitle={t('backup.nudge.message')}
+        tone="primary"
+        accessory={null}
+        onPress={handleAccept}
+        trailing={
+          <IconButton
+            icon={X}
+            label={t('backup.nudge.dismiss')}
+            variant="plain"
+            tone="muted"
+            onPress={dismissNudge}
+          />
+        }
+      />
+    </Card>
+  );
+}
