@@ -1,4 +1,5 @@
 import { toInstant } from '@plumjar/core';
+import { TEST_LOGINS } from '../dev/server/loginPage.js';
 import { TestFamily, expect, test } from './support/fixtures.js';
 
 const TODAY = '2027-01-11';
@@ -60,10 +61,19 @@ test("after a lapse, the third member's plans can be seen but not ticked", async
 test.describe('with a store', () => {
   test.use({ build: 'dev' });
 
+  async function signIn(app) {
+    await app.pressButton('Sign in with Google');
+    await app.pressButton(TEST_LOGINS[0]);
+  }
+
   async function requestPurchase(app, paymentButtonName) {
     await app.pressButton('Get Plus');
-    await app.getDialog().getByRole('button', { name: paymentButtonName }).click();
-    await expect(app.getDialog()).toBeHidden();
+    await signIn(app);
+    await app
+      .getByRole('dialog', 'Test store')
+      .getByRole('button', { name: paymentButtonName })
+      .click();
+    await expect(app.getDialog()).toHaveCount(0);
   }
 
   test('a yearly purchase is still active after a reload', async ({ app, page }) => {
@@ -93,6 +103,7 @@ test.describe('with a store', () => {
     await requestPurchase(app, 'Approve payment');
     await app.pressButton('Reset');
     await app.pressButton('Restore purchases');
+    await signIn(app);
     await expect(app.getText('You have Plus')).toBeVisible();
   });
 
