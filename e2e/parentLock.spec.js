@@ -1,8 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { TestFamily, expect, test } from './support/fixtures.js';
 import { LOCKED_SETTINGS, getPinPrompt, typePin } from './support/parentLock.js';
+import { ROUTE_PATHS } from './support/routePaths.js';
 
-const ROUTES_URL = new URL('../mobile-app/app/navigation/routes.js', import.meta.url);
 const CHILD_PATHS = [
   'calendar',
   'gifts',
@@ -15,12 +14,6 @@ const CHILD_PATHS = [
   'today',
   'week',
 ];
-
-/** Reads the route table as text, because Node cannot import its screens. */
-function listParentPaths() {
-  const matches = readFileSync(ROUTES_URL, 'utf8').matchAll(/\bpath: '([^']+)'/g);
-  return Array.from(matches, ([, path]) => path).filter((path) => !CHILD_PATHS.includes(path));
-}
 
 const openLocked = (app, path, family = new TestFamily()) =>
   app.open(path, { family, settings: LOCKED_SETTINGS });
@@ -62,7 +55,7 @@ test('a removed PIN is no longer requested', async ({ app }) => {
 
 test('every parent-only URL asks for the PIN', async ({ app }) => {
   test.slow();
-  const paths = listParentPaths();
+  const paths = ROUTE_PATHS.filter((path) => !CHILD_PATHS.includes(path));
   expect(paths).toContain('plus');
   await openLocked(app, '/week');
   for (const path of paths) {

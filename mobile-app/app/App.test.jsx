@@ -1,6 +1,8 @@
 import { TestFamily } from '@plumjar/core/testing/testFamily';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createLimitFamily, fillRoutePath } from '../testing/limitFamily';
 import { renderApp } from '../testing/renderApp';
+import { DRAWER_ROUTES, STACK_ROUTES, TAB_ROUTES } from './navigation/routes';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
@@ -37,4 +39,24 @@ test('redeeming a gift deducts its cost', async () => {
   await pressButton('Redeem Film');
   await pressButton('Confirm');
   expect(await findButton('Lee, 5 points')).toBeOnTheScreen();
+});
+
+/** Charts and lists draw only once they know their size, which no native view reports here. */
+async function reportLayouts() {
+  const event = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } }, persist() {} };
+  const views = screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout);
+  await act(async () => views.forEach(({ props }) => props.onLayout(event)));
+}
+
+describe('every screen renders', () => {
+  const { family, routeParams } = createLimitFamily();
+  const routes = Object.values({ ...TAB_ROUTES, ...DRAWER_ROUTES, ...STACK_ROUTES });
+
+  test.each(routes)('/$path', async (route) => {
+    await renderApp({ family, path: fillRoutePath(route.path, routeParams) });
+    await reportLayouts();
+    expect(screen.UNSAFE_queryByType(route.screen)).not.toBeNull();
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+    expect(screen.queryByText('Go back')).toBeNull();
+  });
 });

@@ -14,7 +14,7 @@ export default function MemberChip({ member, isActive, onPress, onLayout }) {
 
   return (
     <Touchable
-      aria-label={t('members.chip', { name: member.name, points: balance })}
+      aria-label={t('members.chip', { name: member.name, count: balance })}
       {...getCurrentItemProps(isActive)}
       haptic="selection"
       onPress={onPress}

@@ -42,7 +42,9 @@ export default function DayCard({
   const excuseText = day.excuse?.reason
     ? t('excuses.noteWithReason', { reason: day.excuse.reason })
     : day.excuse && t('plans.statuses.excused');
-  const summary = [note, excuseText, formatDaySummary(day.tally)].filter(Boolean).join(' · ');
+  const notes = [note, excuseText].filter(Boolean);
+  const showsFigures = day.tally.totalCount > 0 || notes.length === 0;
+  const summary = (showsFigures ? [...notes, formatDaySummary(day.tally)] : notes).join(' · ');
 
   return (
     <Card
