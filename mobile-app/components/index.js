@@ -49,6 +49,7 @@ export { default as PeriodHeader } from './layout/PeriodHeader';
 export { default as Screen } from './layout/Screen';
 export { default as ThemeProvider } from './layout/ThemeProvider';
 export { default as TitleBar } from './layout/TitleBar';
+export { default as DeleteRow } from './lists/DeleteRow';
 export { default as FoldRow } from './lists/FoldRow';
 export { default as ListRow } from './lists/ListRow';
 export { default as ReorderList } from './lists/ReorderList';

@@ -1,7 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
+
+// In a browser, the keyboard can scroll a page without controls only if the page takes focus.
+const SCROLL_VIEW_TAB_INDEX = Platform.select({ web: 0 });
 
 /**
  * The frame of a screen: page colour, safe areas, side padding and a centred column on tablets.
@@ -51,6 +54,7 @@ export default function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={SCROLL_VIEW_TAB_INDEX}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             bodyStyle,

@@ -56,7 +56,8 @@ export default function Overlay({ label, isActive, onRequestClose, children }) {
   }, [isActive, initiallyFocusedElement]);
 
   return createPortal(
-    <div>
+    // Clicks pass through an inert dialog, so this layer absorbs them while it closes.
+    <div style={DIALOG_CSS}>
       <div
         ref={dialogRef}
         role="dialog"

@@ -121,7 +121,8 @@ export default function SheetPanel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  closing: { pointerEvents: 'none' },
+  // The second tap of a double tap must reach neither the content nor the screen behind it.
+  closing: { pointerEvents: 'box-only' },
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -7,9 +7,16 @@ import {
 } from '@plumjar/core';
 import Archive from 'lucide-react-native/icons/archive';
 import Images from 'lucide-react-native/icons/images';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Card, EditorScreen, Field, ListRow, SwitchRow, showToast } from '../../../components';
+import {
+  Card,
+  DeleteRow,
+  EditorScreen,
+  Field,
+  ListRow,
+  SwitchRow,
+  showToast,
+} from '../../../components';
 import { useDiscardGuard, useDispatchAction, useUpdateSettings } from '../../../hooks';
 import { useMemberForm } from '../hooks/useMemberForm';
 import { confirmMemberDeletion } from '../services/confirmMemberDeletion';
@@ -71,13 +78,7 @@ export default function MemberForm({ member }) {
             accessory={null}
             onPress={handleArchive}
           />
-          <ListRow
-            icon={Trash}
-            tone="danger"
-            title={t('common.delete')}
-            accessory={null}
-            onPress={handleDelete}
-          />
+          <DeleteRow onPress={handleDelete} />
         </Card>
       )}
     </EditorScreen>

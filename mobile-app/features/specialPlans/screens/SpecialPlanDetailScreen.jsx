@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Card,
+  DeleteRow,
   IconButton,
-  ListRow,
   MissingRecord,
   Screen,
   TitleBar,
@@ -90,13 +90,7 @@ export default function SpecialPlanDetailScreen({ navigation, route }) {
         )}
         <SpecialPlanEntries specialPlan={specialPlan} />
         <Card isList>
-          <ListRow
-            icon={Trash}
-            tone="danger"
-            title={t('common.delete')}
-            accessory={null}
-            onPress={handleDelete}
-          />
+          <DeleteRow onPress={handleDelete} />
         </Card>
       </Screen>
       <AchievementConfetti isAchieved={isAchieved} />

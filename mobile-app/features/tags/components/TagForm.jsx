@@ -1,7 +1,6 @@
 import { createTag, updateTag } from '@plumjar/core';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Card, EditorScreen, ListRow } from '../../../components';
+import { Card, DeleteRow, EditorScreen } from '../../../components';
 import { useDiscardGuard, useDispatchAction } from '../../../hooks';
 import { useDeleteTag } from '../hooks/useDeleteTag';
 import { useTagForm } from '../hooks/useTagForm';
@@ -37,13 +36,7 @@ export default function TagForm({ tag, parentId }) {
       </Card>
       {tag && (
         <Card isList>
-          <ListRow
-            icon={Trash}
-            tone="danger"
-            title={t('common.delete')}
-            accessory={null}
-            onPress={handleDelete}
-          />
+          <DeleteRow onPress={handleDelete} />
         </Card>
       )}
     </EditorScreen>
