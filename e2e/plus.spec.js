@@ -91,6 +91,28 @@ test.describe('with a store', () => {
     await expect(page.getByText('didn’t go through')).toHaveCount(0);
   });
 
+  test('declining to sign in starts no purchase', async ({ app }) => {
+    await app.open('/plus', { family: new TestFamily() });
+    await app.pressButton('Get Plus');
+    await app.getDialog().getByRole('button', { name: 'Close' }).click();
+    await expect(app.getButton('Get Plus')).toBeEnabled();
+    await expect(app.getDialog()).toBeHidden();
+  });
+
+  test('Plus outlasts a 401 and a sign-out', async ({ app }) => {
+    await app.open('/settings');
+    await app.pressButton(/Plumjar Plus/);
+    await requestPurchase(app, 'Approve payment');
+    await app.pressButton('Done');
+    await app.pressButton(/Account and sync/);
+    await app.pressButton('401');
+    await app.page.clock.fastForward('01:00');
+    await app.pressButton('Stay signed out');
+    await app.pressButton('Back');
+    await expect(app.getButton(/Account and sync/)).toContainText('Not signed in');
+    await expect(app.getText('Paid until 11 Feb 2027')).toBeVisible();
+  });
+
   test('a failed purchase is reported and grants nothing', async ({ app, page }) => {
     await app.open('/plus', { family: new TestFamily() });
     await requestPurchase(app, 'Decline payment');

@@ -125,6 +125,15 @@ test('deleting the account erases the cloud and keeps the records on the device'
   assert.deepEqual([local.planCount, cloud.planCount], [1, 0]);
 });
 
+test("deleting another account keeps the link to the records' own account", async () => {
+  const { phone } = await createFamily();
+  await phone.signIn('other parent');
+  await phone.engine.deleteAccount();
+  await phone.signIn();
+  await phone.engine.syncNow();
+  assert.equal(phone.engine.getState().status, 'idle');
+});
+
 test('a failed account deletion rejects and keeps the session', async () => {
   const { backend, phone } = await createFamily();
   backend.setFailure({ code: 'network' });

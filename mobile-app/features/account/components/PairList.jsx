@@ -24,8 +24,8 @@ function PairRow({ pair: { collection, localRecord, isRequired }, isPaired, onTo
   );
 }
 
-/** `pairedIds` holds the `localRecord.id` of each pair that Merge treats as one record. */
-export default function PairList({ pairs, pairedIds, onChange }) {
+/** `unpairedIds` holds the `localRecord.id` of each pair that Merge keeps as two records. */
+export default function PairList({ pairs, unpairedIds, onChange }) {
   const { t } = useTranslation();
 
   return (
@@ -41,8 +41,8 @@ export default function PairList({ pairs, pairedIds, onChange }) {
           <PairRow
             key={pair.localRecord.id}
             pair={pair}
-            isPaired={pairedIds.includes(pair.localRecord.id)}
-            onToggle={() => onChange(toggleValue(pairedIds, pair.localRecord.id))}
+            isPaired={!unpairedIds.includes(pair.localRecord.id)}
+            onToggle={() => onChange(toggleValue(unpairedIds, pair.localRecord.id))}
           />
         ))}
       </View>

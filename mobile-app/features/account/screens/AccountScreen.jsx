@@ -20,8 +20,8 @@ function AccountContent({ isFromFirstRun }) {
   return (
     <>
       {isFromFirstRun && status === 'idle' && <FirstRunExit />}
-      {status === 'needsChoice' ? <FirstSyncChoice /> : <SyncStatusCard />}
-      {status !== 'needsChoice' && rejectedCount > 0 && <RejectedRecords />}
+      <SyncStatusCard />
+      {rejectedCount > 0 && <RejectedRecords />}
       <AccountActions />
     </>
   );
@@ -29,9 +29,12 @@ function AccountContent({ isFromFirstRun }) {
 
 export default function AccountScreen({ route }) {
   const { t } = useTranslation();
+  const { status } = useSyncState();
+  const header = <TitleBar title={t('account.title')} />;
 
+  if (status === 'needsChoice') return <FirstSyncChoice header={header} />;
   return (
-    <Screen header={<TitleBar title={t('account.title')} />}>
+    <Screen header={header}>
       <AccountContent isFromFirstRun={route.params?.from === 'firstRun'} />
     </Screen>
   );

@@ -5,13 +5,10 @@ import { createStore } from 'zustand/vanilla';
 const SESSION_KEY = 'plumjar.session';
 
 /**
- * @typedef {object} SecureStore
- * @property {(key: string) => Promise<string | null>} getItem
- * @property {(key: string, value: string) => Promise<void>} setItem
- * @property {(key: string) => Promise<void>} removeItem
+ * @param {object} options
+ * @param {import('../../../services/secureStore.js').SecureStore} options.secureStore
+ * @param {import('../../../services/backend.js').Backend} options.backend
  */
-
-/** @param {{ secureStore: SecureStore, backend: import('../../../services/backend.js').Backend }} options */
 export function createSessionStore({ secureStore, backend }) {
   const store = createStore(() => ({ session: null, isExpired: false, tokensToRevoke: [] }));
   const writeQueue = new Mutex();

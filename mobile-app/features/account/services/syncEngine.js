@@ -17,8 +17,8 @@ export const CHANGE_DELAY_MS = 300;
  * @property {import('../../../services/backend.js').Backend} backend
  * @property {object} familyStore
  * @property {import('../../../services/interfaces.js').KeyValueStorage} storage
- * @property {import('./sessionStore.js').SecureStore} secureStore
- * @property {import('zustand').StoreApi<{ isOnline: boolean, isForeground: boolean }>} deviceStatus
+ * @property {import('../../../services/secureStore.js').SecureStore} secureStore
+ * @property {import('../../../services/deviceStatus.js').DeviceStatus} deviceStatus
  * @property {{ setTimeout: Function, clearTimeout: Function }} timers `globalThis` in the app.
  * @property {() => number} getRandomFraction `Math.random` in the app.
  * @property {() => Date} getCurrentTime
@@ -152,9 +152,10 @@ export function createSyncEngine(options) {
         throw error;
       });
       await sessionStore.replaceSession(null);
-      await familyStore.transact(({ syncState }) => ({
-        syncState: { ...syncState, accountId: null, cursor: null },
-      }));
+      await familyStore.transact(({ syncState }) => {
+        if (syncState.accountId !== session.accountId) return {};
+        return { syncState: { ...syncState, accountId: null, cursor: null } };
+      });
       publishState();
     });
   }
