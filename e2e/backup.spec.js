@@ -1,5 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { deletePlan, getAllRecords } from '@plumjar/core';
+import { writeCopy } from '@plumjar/mobile-app/features/account/services/replacedCopy.js';
+import { openFamilyStore } from '@plumjar/mobile-app/store/familyStore.js';
+import { createMemoryStorage } from '@plumjar/mobile-app/testing/memoryStorage.js';
+import { writeBrowserStorage } from './support/browserStorage.js';
 import { TestFamily, expect, test } from './support/fixtures.js';
 import { LOCKED_SETTINGS, getPinPrompt } from './support/parentLock.js';
 
@@ -65,7 +69,8 @@ async function readScreens(app) {
 }
 
 test('back up, wipe and restore shows the same screens', async ({ app }) => {
-  await app.open('/settings/backup', createFamily());
+  // A restored device has no PIN and offers one, so the first device starts with that offer too.
+  await app.open('/settings/backup', { ...createFamily(), settings: { lockOffer: 'open' } });
   const backupText = await downloadFile(app, 'Save a backup');
   const expectedScreens = await readScreens(app);
 
@@ -102,6 +107,36 @@ test('a plan that was deleted since comes back with its points', async ({ app })
   await app.pressButton('Confirm');
   await expect(app.getDialog()).toBeHidden();
   await app.goTo('/week');
+  await expect(app.getButton('Lee, 5 points')).toBeVisible();
+});
+
+test('a restore that storage refuses is reported and changes nothing', async ({ app }) => {
+  await app.open('/settings/backup');
+  await chooseBackup(app, createBackupText(createFamily().family));
+  await app.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await app.pressButton('Confirm');
+  await expect(app.getDialog()).toContainText('couldn’t be stored');
+  await app.goTo('/week');
+  await expect(app.getButton('Get started')).toBeVisible();
+});
+
+test('the copy that choosing cloud data kept can be restored', async ({ app }) => {
+  const { family } = createFamily();
+  const storage = createMemoryStorage();
+  await writeCopy(storage, 0, family.snapshot);
+  const familyStore = await openFamilyStore({ storage });
+  await familyStore.transact(() => ({
+    syncState: { replacedCopy: { slot: 0, savedAt: family.now } },
+  }));
+  await writeBrowserStorage(app.page, app.origin, storage.values);
+
+  await app.open('/settings/backup');
+  await app.getText('Bring back this device’s earlier data').click();
+  await app.pressButton('Confirm');
   await expect(app.getButton('Lee, 5 points')).toBeVisible();
 });
 

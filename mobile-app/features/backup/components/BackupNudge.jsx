@@ -5,12 +5,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow } from '../../../components';
 import { useIsLocked, useSetting, useToday, useUpdateSettings } from '../../../hooks';
-import { useSyncState } from '../../account';
+import { useIsSyncConfigured, useSyncState } from '../../account';
 import { useBackupHistory } from '../hooks/useBackupHistory';
 import { isNudgeDue } from '../services/backupNudge';
 
 /** A dismissible card for a signed-out family, shown once after a month without a backup. */
-export default function BackupNudge() {
+export default function BackupNudge({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
@@ -18,7 +18,8 @@ export default function BackupNudge() {
   const nudge = useSetting('backupNudge');
   const today = useToday();
   const isLocked = useIsLocked();
-  const isSignedOut = useSyncState(({ status }) => status === 'signedOut');
+  const isSyncConfigured = useIsSyncConfigured();
+  const isSignedOut = useSyncState(({ status }) => status === 'signedOut') || !isSyncConfigured;
 
   useEffect(() => {
     if (nudge === null) rescheduleNudge();
@@ -33,7 +34,7 @@ export default function BackupNudge() {
 
   if (!isNudgeDue(nudge, { today, isSignedOut, isLocked })) return null;
   return (
-    <Card isList>
+    <Card isList style={style}>
       <ListRow
         icon={HardDriveDownload}
         title={t('backup.nudge.title')}

@@ -42,22 +42,22 @@ export default function RestoreSheet({
         title={title}
         message={backup && t('backup.restore.savedAt', { date: formatDateTime(backup.exportedAt) })}
       />
+      {preview && (
+        <RestorePreview
+          preview={preview}
+          includesDeleted={includesDeleted}
+          isDisabled={isConfirming}
+          onIncludesDeletedChange={onIncludesDeletedChange}
+        />
+      )}
       {isInProgress && <ProgressBar label={title} progress={progress} />}
       {preview && (
-        <>
-          <RestorePreview
-            preview={preview}
-            includesDeleted={includesDeleted}
-            isDisabled={isConfirming}
-            onIncludesDeletedChange={onIncludesDeletedChange}
-          />
-          <ConfirmButtons isBusy={isConfirming} onConfirm={handleConfirm} onCancel={onClose} />
-        </>
+        <ConfirmButtons isBusy={isConfirming} onConfirm={handleConfirm} onCancel={onClose} />
       )}
       {step === 'failed' && (
         <>
-          <AlertText message={errorMessage} isCentered />
-          <AppText tone="muted" isCentered>
+          <AlertText message={errorMessage} variant="body" tone="default" isCentered />
+          <AppText variant="detail" tone="muted" isCentered>
             {t('backup.restore.nothingChanged')}
           </AppText>
           <Button variant="neutral" size="large" label={t('common.close')} onPress={onClose} />

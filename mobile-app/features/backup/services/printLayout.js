@@ -38,7 +38,7 @@ const DENSITIES = [
   { fontSize: 7, columnCount: 3, rowGap: 1 },
   { fontSize: 7, columnCount: 4, rowGap: 1 },
 ];
-const MULTI_PAGE_DENSITY = { fontSize: 8, columnCount: 3, rowGap: 2 };
+const MULTI_PAGE_DENSITY = { fontSize: 8, columnCount: 3, rowGap: 1 };
 
 export const getDefaultPaperSize = (regionCode) =>
   LETTER_REGIONS.includes(regionCode) ? 'letter' : 'a4';

@@ -2,6 +2,7 @@ import { addDays, getWeekRange, isFeatureAvailable } from '@plumjar/core';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../../components';
+import { SPACING } from '../../../constants';
 import {
   useActiveMember,
   useFeatureGate,
@@ -10,6 +11,7 @@ import {
   useSetting,
   useToday,
 } from '../../../hooks';
+import { BackupNudge } from '../../backup';
 import { MemberBar } from '../../members';
 import { SpecialPlanStrip } from '../../specialPlans';
 import DayRings from '../components/DayRings';
@@ -92,6 +94,7 @@ export default function WeekScreen({ navigation }) {
         )
       }
     >
+      <BackupNudge style={styles.nudge} />
       <WeekCarousel weekOffset={weekOffset} onChange={showWeek} renderWeek={renderWeek} />
     </Screen>
   );
@@ -99,4 +102,5 @@ export default function WeekScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingTop: 0 },
+  nudge: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
 });
