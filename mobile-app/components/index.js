@@ -26,6 +26,7 @@ export { default as EmptyState } from './feedback/EmptyState';
 export { default as ErrorView } from './feedback/ErrorView';
 export { playHaptic } from './feedback/haptics';
 export { default as MissingRecord } from './feedback/MissingRecord';
+export { default as OfferCard } from './feedback/OfferCard';
 export { default as PopIn } from './feedback/PopIn';
 export { default as Skeleton } from './feedback/Skeleton';
 export { dismissToast, showToast } from './feedback/toast';

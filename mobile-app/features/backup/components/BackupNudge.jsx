@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, ListRow } from '../../../components';
+import { OfferCard } from '../../../components';
 import { useIsLocked, useSetting, useToday, useUpdateSettings } from '../../../hooks';
 import { useIsSyncConfigured, useSyncState } from '../../account';
 import { useBackupHistory } from '../hooks/useBackupHistory';
@@ -34,24 +33,14 @@ export default function BackupNudge({ style }) {
 
   if (!isNudgeDue(nudge, { today, isSignedOut, isLocked })) return null;
   return (
-    <Card isList style={style}>
-      <ListRow
-        icon={HardDriveDownload}
-        title={t('backup.nudge.title')}
-        subtitle={t('backup.nudge.message')}
-        tone="primary"
-        accessory={null}
-        onPress={handleAccept}
-        trailing={
-          <IconButton
-            icon={X}
-            label={t('backup.nudge.dismiss')}
-            variant="plain"
-            tone="muted"
-            onPress={dismissNudge}
-          />
-        }
-      />
-    </Card>
+    <OfferCard
+      icon={HardDriveDownload}
+      title={t('backup.nudge.title')}
+      message={t('backup.nudge.message')}
+      dismissLabel={t('backup.nudge.dismiss')}
+      onAccept={handleAccept}
+      onDismiss={dismissNudge}
+      style={style}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, IconDisc, ListRow } from '../../../components';
+import { OfferCard } from '../../../components';
 import { useSetting, useUpdateSettings } from '../../../hooks';
 
 /** A dismissible card that suggests the lock once. useLockOfferTrigger opens it. */
@@ -21,25 +20,13 @@ export default function LockOffer() {
 
   if (!isOpen) return null;
   return (
-    <Card isList>
-      <ListRow
-        leading={<IconDisc icon={Lock} size={40} />}
-        title={t('parentLock.offerTitle')}
-        subtitle={t('parentLock.offerMessage')}
-        aria-label={t('parentLock.offerTitle')}
-        tone="primary"
-        accessory={null}
-        onPress={handleAccept}
-        trailing={
-          <IconButton
-            icon={X}
-            label={t('parentLock.notNow')}
-            variant="plain"
-            tone="muted"
-            onPress={closeOffer}
-          />
-        }
-      />
-    </Card>
+    <OfferCard
+      icon={Lock}
+      title={t('parentLock.offerTitle')}
+      message={t('parentLock.offerMessage')}
+      dismissLabel={t('parentLock.notNow')}
+      onAccept={handleAccept}
+      onDismiss={closeOffer}
+    />
   );
 }
