@@ -64,3 +64,15 @@ test('today moves on at midnight while the app is open', async ({ app, page }) =
   await page.clock.fastForward('11:00');
   await expect(app.getText('Today · Tue 12')).toBeVisible();
 });
+
+test('the last day can be scrolled into view after a rotation', async ({ app, page }) => {
+  await app.open('/week', { family: createFamilyWithPlan() });
+  await expect(app.getText('Today · Thu 14')).toBeInViewport();
+  await page.setViewportSize({ width: 740, height: 500 });
+  await page.mouse.move(370, 350);
+  // The page resizes a frame after the window, so the first scroll can end early.
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(app.getText('Sun 17')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

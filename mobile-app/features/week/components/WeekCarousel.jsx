@@ -25,11 +25,18 @@ function configurePanGesture(gesture) {
 export default function WeekCarousel({ weekOffset, onChange, renderWeek }) {
   const { width, insets } = useLayout();
   const [activeIndex, setActiveIndex] = useState(0);
+  // Without an explicit height, the carousel keeps each page at its first measured height.
+  const [height, setHeight] = useState(undefined);
   const [isSwiping, setIsSwiping] = useState(false);
   // The neighbours mount only during a swipe, so start-up and ticks pay for one week.
   const showsNeighbors = useDeferredValue(isSwiping) && isSwiping;
   const progress = useSharedValue(0);
   const settledProgressRef = useRef(0);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A hidden screen measures 0.
+    if (layout.height > 0) setHeight(layout.height);
+  }
 
   function handleSnap(pageIndex) {
     setIsSwiping(false);
@@ -62,10 +69,11 @@ export default function WeekCarousel({ weekOffset, onChange, renderWeek }) {
         animation={SNAP_ANIMATION}
         progress={progress}
         onConfigurePanGesture={configurePanGesture}
+        onLayout={handleLayout}
         onScrollStart={() => setIsSwiping(true)}
         onSnapToItem={handleSnap}
         renderItem={renderPage}
-        style={styles.fill}
+        style={[styles.fill, { height }]}
       />
     </SwipeArea>
   );
