@@ -3,6 +3,7 @@ import { useEntitlementRefresh } from '../features/plus';
 import { useReminderScheduling, useReminderTaps } from '../features/reminders';
 import { useWidgetUpdates } from '../features/widgets';
 import { useClockRefresh } from './useClockRefresh';
+import { useTimeZoneReload } from './useTimeZoneReload';
 
 /** Runs what follows the stores for as long as the app is open. It renders nothing. */
 export default function BackgroundTasks() {
@@ -11,6 +12,7 @@ export default function BackgroundTasks() {
   useEntitlementRefresh();
   useReminderScheduling();
   useReminderTaps();
+  useTimeZoneReload();
   useWidgetUpdates();
   return null;
 }

@@ -1,6 +1,8 @@
 import { getPlanRef, toInstant } from '@plumjar/core';
 import { TestFamily } from '@plumjar/core/testing/testFamily';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import { getCalendars } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
 import { createMemoryNotifier } from '../../dev/standIns/memoryNotifier';
 import { JOB_DELAY_MS } from '../store/backgroundJob';
@@ -10,6 +12,11 @@ import {
   tapNotification,
 } from '../testing/nativeNotifications';
 import { renderApp } from '../testing/renderApp';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(() => [{ timeZone: 'America/New_York' }]),
+}));
 
 function createFamily() {
   const family = new TestFamily({ isPlus: true });
@@ -65,6 +72,40 @@ describe('reminders', () => {
     await launchApp();
     await pressElement(screen.getByText('Open settings'));
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('time zone', () => {
+  const setSystemTimeZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
+
+  beforeEach(() => reloadAppAsync.mockClear());
+  afterEach(() => setSystemTimeZone('America/New_York'));
+
+  test('resuming in another zone reloads the app', async () => {
+    await launchApp();
+    setSystemTimeZone('America/Los_Angeles');
+    await changeAppState('background');
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+
+    await changeAppState('active');
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('resuming in the same zone does not reload the app', async () => {
+    await launchApp();
+    await changeAppState('active');
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+  });
+
+  test('an open editor postpones the reload', async () => {
+    await launchApp({ path: '/tags/new' });
+    setSystemTimeZone('America/Los_Angeles');
+    await changeAppState('active');
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+
+    await pressElement(screen.getByRole('button', { name: 'Close' }));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 });
 

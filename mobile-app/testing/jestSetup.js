@@ -1,7 +1,6 @@
 // Replaces the native modules that jest-expo does not, with the library's own mock if it has one.
-import { Platform, ReactNativeVersion } from 'react-native';
+import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
-import { NativeModules } from 'react-native';
 import { NATIVE_NOTIFICATION_MODULES, resetNotificationSystem } from './nativeNotifications';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -17,8 +16,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-// jest-expo imitates Expo Go, in which the app never runs.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  // jest-expo imitates Expo Go, in which the app never runs.
+  isRunningInExpoGo: () => false,
+  reloadAppAsync: jest.fn(),
+}));
 jest.mock('expo-widgets', () => ({
   createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })),
 }));
