@@ -78,6 +78,8 @@ export default function SheetPanel({
   return (
     <Overlay label={title} isActive={isOpen} onRequestClose={requestClose}>
       <GestureHandlerRootView
+        // iOS would otherwise flatten this view away, and VoiceOver's escape gesture with it.
+        collapsable={false}
         onAccessibilityEscape={requestClose}
         style={[styles.fill, !isOpen && styles.closing]}
       >

@@ -35,7 +35,8 @@ export default function GradientSlider({ label, value, max, onChange, trackColor
         <View
           accessible
           tabIndex={0}
-          role="slider"
+          // iOS gives role="slider" no adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={max}
