@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components';
 import { RADII, SPACING } from '../../../constants';
 import { useTheme } from '../../../hooks';
+import PreviewText from './PreviewText';
 
 /** The balance widget. It takes WidgetContent's `balance`. */
 export default function BalancePreview({ title, amount, unit, message }) {
@@ -13,22 +13,22 @@ export default function BalancePreview({ title, amount, unit, message }) {
       colors={gradients.hero}
       style={[styles.widget, { boxShadow: shadows.floating }]}
     >
-      <AppText variant="bodyStrong" tone="onHero" numberOfLines={1}>
+      <PreviewText variant="bodyStrong" tone="onHero" numberOfLines={1}>
         {title}
-      </AppText>
+      </PreviewText>
       {amount !== '' && (
         <View>
-          <AppText variant="display" tone="onHero" numberOfLines={1} adjustsFontSizeToFit>
+          <PreviewText variant="display" tone="onHero" numberOfLines={1} adjustsFontSizeToFit>
             {amount}
-          </AppText>
-          <AppText variant="label" tone="onHero">
+          </PreviewText>
+          <PreviewText variant="label" tone="onHero">
             {unit}
-          </AppText>
+          </PreviewText>
         </View>
       )}
-      <AppText variant="caption" tone="onHero">
+      <PreviewText variant="caption" tone="onHero">
         {message}
-      </AppText>
+      </PreviewText>
     </LinearGradient>
   );
 }
@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
     width: 158,
     minHeight: 158,
     justifyContent: 'space-between',
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.lg,
     borderRadius: RADII.card,
   },
 });

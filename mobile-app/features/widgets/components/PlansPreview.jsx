@@ -3,10 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card } from '../../../components';
+import { Card } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useTheme } from '../../../hooks';
 import { toWidgetPalette } from '../services/widgetPalettes';
+import PreviewText from './PreviewText';
 
 const ROW_COUNT = 4;
 const STATUS_ICONS = { pending: Circle, waiting: Hourglass, done: CircleCheck, notDone: CircleX };
@@ -18,20 +19,20 @@ function PreviewRow({ status, title, time, points }) {
   return (
     <View style={styles.row}>
       <Icon size={18} color={color} />
-      <AppText
+      <PreviewText
         variant="small"
         tone={status === 'pending' ? 'default' : 'muted'}
         numberOfLines={1}
         style={styles.title}
       >
         {title}
-      </AppText>
-      <AppText variant="caption" tone="muted">
+      </PreviewText>
+      <PreviewText variant="caption" tone="muted">
         {time}
-      </AppText>
-      <AppText variant="captionStrong" style={[styles.points, { color }]}>
+      </PreviewText>
+      <PreviewText variant="captionStrong" style={[styles.points, { color }]}>
         {points}
-      </AppText>
+      </PreviewText>
     </View>
   );
 }
@@ -41,23 +42,23 @@ export default function PlansPreview({ title, summary, balance, message, rows })
   return (
     <Card style={styles.widget}>
       <View style={styles.row}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <PreviewText variant="bodyStrong" numberOfLines={1} style={styles.title}>
           {title}
-        </AppText>
-        <AppText variant="caption" tone="muted">
+        </PreviewText>
+        <PreviewText variant="caption" tone="muted">
           {summary}
-        </AppText>
-        <AppText variant="bodyStrong" tone="primary">
+        </PreviewText>
+        <PreviewText variant="bodyStrong" tone="primary">
           {balance}
-        </AppText>
+        </PreviewText>
       </View>
       {rows.slice(0, ROW_COUNT).map((row, index) => (
         <PreviewRow key={index} {...row} />
       ))}
       {message !== '' && (
-        <AppText tone="muted" isCentered style={styles.message}>
+        <PreviewText tone="muted" isCentered style={styles.message}>
           {message}
-        </AppText>
+        </PreviewText>
       )}
     </Card>
   );
