@@ -39,7 +39,7 @@ test('a gift photo is shrunk to the byte limit and survives a reload', async ({ 
 
   await page.reload();
   const photo = app.getButton('Kite, 10 points, 10 to go').locator('img');
-  await expect(photo).toHaveAttribute('src', /^data:image\/webp/);
+  await expect(photo).toHaveAttribute('src', /^data:image\/jpeg/);
   expect(decodeDataUri(await photo.getAttribute('src')).length).toBeLessThanOrEqual(
     LIMITS.imageBytes,
   );
@@ -74,5 +74,5 @@ test('the member editor previews a stored photo', async ({ app, page }) => {
 
   await app.goTo(editorPath);
   await expect(app.getButton('Change photo')).toBeVisible();
-  await expect(page.locator('img[src^="data:image/webp"]').last()).toBeVisible();
+  await expect(page.locator('img[src^="data:image/jpeg"]').last()).toBeVisible();
 });

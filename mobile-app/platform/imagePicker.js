@@ -1,12 +1,12 @@
 // The system's photo picker runs outside the app, so it needs no permission request.
 import { LIMITS, fitsImageLimit } from '@plumjar/core';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { IMAGE_FORMAT, cropImage } from './imageFormat';
 
 /** Side lengths in pixels, tried in order. The last one fits the limit even uncompressed. */
 const OUTPUT_SIZES = [384, 256, 120];
-// JPEG would turn a transparent background black.
-const SAVE_OPTIONS = { format: SaveFormat.WEBP, compress: 0.8, base64: true };
+const SAVE_OPTIONS = { format: IMAGE_FORMAT, compress: 0.8, base64: true };
 
 function getCenterSquare({ width, height }) {
   const size = Math.min(width, height);
@@ -31,11 +31,10 @@ async function withRenderedImage(context, readImage) {
 
 async function shrinkImage(sourceImage) {
   for (const size of OUTPUT_SIZES) {
-    const context = ImageManipulator.manipulate(sourceImage)
-      .crop(getCenterSquare(sourceImage))
-      .resize({ width: size, height: size });
+    const context = ImageManipulator.manipulate(sourceImage);
+    cropImage(context, getCenterSquare(sourceImage)).resize({ width: size, height: size });
     const { base64 } = await withRenderedImage(context, (image) => image.saveAsync(SAVE_OPTIONS));
-    if (fitsImageLimit(base64)) return { mimeType: 'image/webp', data: base64 };
+    if (fitsImageLimit(base64)) return { mimeType: `image/${IMAGE_FORMAT}`, data: base64 };
   }
   throw new Error(`Encoded image exceeds ${LIMITS.imageBytes} bytes at every output size`);
 }
