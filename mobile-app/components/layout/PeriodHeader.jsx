@@ -9,6 +9,13 @@ import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
 import AppText from '../text/AppText';
 
+const MAX_COMPACT_HEADING_LENGTH = 12;
+
+function getTitleVariant(title, isCompact) {
+  if (!isCompact) return 'title';
+  return title.length > MAX_COMPACT_HEADING_LENGTH ? 'smallStrong' : 'heading';
+}
+
 /**
  * Names a week, month or year, with arrows to the previous and the next one.
  *
@@ -42,7 +49,7 @@ export default function PeriodHeader({
   const titles = (
     <>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.title}>
+        <AppText role="heading" variant={getTitleVariant(title, isCompact)} style={styles.title}>
           {title}
         </AppText>
         {TitleIcon && <TitleIcon size={SIZES.icon} color={colors.textMuted} />}
@@ -56,7 +63,7 @@ export default function PeriodHeader({
   );
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, isCompact && styles.compactHeader, style]}>
       {onTitlePress ? (
         <Touchable onPress={onTitlePress} style={styles.titles}>
           {titles}
@@ -85,6 +92,7 @@ export default function PeriodHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  compactHeader: { gap: SPACING.xs },
   titles: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', borderRadius: RADII.cell },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },

@@ -5,7 +5,6 @@ import Menu from 'lucide-react-native/icons/menu';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, IconButton } from '../../../components';
-import { SPACING } from '../../../constants';
 import { useActiveMember, useFamilyQuery, useIsPlus } from '../../../hooks';
 import { PinResetBanner } from '../../parentLock';
 import { SilentRemindersNotice } from '../../reminders';
@@ -51,5 +50,5 @@ export default function MemberBar({ trailing }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

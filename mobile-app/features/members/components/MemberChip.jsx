@@ -6,7 +6,7 @@ import { RADII, SPACING } from '../../../constants';
 import { useFamilyQuery, useTheme } from '../../../hooks';
 import MemberAvatar from './MemberAvatar';
 
-export default function MemberChip({ member, isActive, onPress, onLayout }) {
+export default function MemberChip({ member, isActive, isDense, onPress, onLayout }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const balance = useFamilyQuery(getBalance, member.id);
@@ -21,15 +21,16 @@ export default function MemberChip({ member, isActive, onPress, onLayout }) {
       onLayout={onLayout}
       style={[
         styles.chip,
+        isDense && styles.denseChip,
         { backgroundColor: isActive ? colors.primary : colors.card, borderColor: colors.border },
       ]}
     >
-      <MemberAvatar member={member} size={36} />
+      <MemberAvatar member={member} size={isDense ? 28 : 36} />
       <View aria-hidden>
         <AppText variant="label" tone={tone} numberOfLines={1} style={styles.name}>
           {member.name}
         </AppText>
-        <Points value={balance} isAnimated variant="detail" tone={tone} />
+        <Points value={balance} isAnimated variant={isDense ? 'caption' : 'detail'} tone={tone} />
       </View>
     </Touchable>
   );
@@ -45,5 +46,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
+  denseChip: { flexGrow: 1, gap: SPACING.xs, paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
   name: { maxWidth: 104, fontWeight: '700' },
 });
