@@ -33,6 +33,24 @@ test("one tap switches to another member's plans", async ({ app }) => {
   await expect(app.getByRole('checkbox', 'Feed fish')).toBeVisible();
 });
 
+test('three members with short names fit the bar', async ({ app }) => {
+  const family = new TestFamily({ isPlus: true });
+  family.addPoints(148);
+  family.addMember('Mia');
+  family.addMember('Sam');
+  await app.open('/week', { family });
+  await expect(app.getButton('Sam, 0 points')).toBeInViewport({ ratio: 0.99 });
+});
+
+test("the browser's back button cancels an open confirmation", async ({ app, page }) => {
+  await app.open('/members', { family: createFamilyOfTwo() });
+  await app.pressButton('Edit Mia');
+  await app.pressButton('Delete');
+  await expect(app.getDialog()).toBeVisible();
+  await page.goBack();
+  await expect(app.getDialog()).toHaveCount(0);
+});
+
 test('members can be reordered with buttons', async ({ app, page }) => {
   await app.open('/members', { family: createFamilyOfTwo() });
   await app.pressButton('Move Mia up');
@@ -51,6 +69,8 @@ test('an archived member can be restored', async ({ app }) => {
 
 test('deleting the only member leads back to first run', async ({ app }) => {
   await app.open('/week', { family: new TestFamily() });
+  // These screens stay mounted, and must not render without a member.
+  for (const name of ['Calendar', 'Gifts', 'Stats', 'Family today']) await app.pressButton(name);
   await app.openFromMenu('Family members');
   await app.pressButton('Edit Lee');
   await app.pressButton('Delete');

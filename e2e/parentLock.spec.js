@@ -92,17 +92,26 @@ test('locking in the background covers a form and its sheet, and loses neither',
   app,
   page,
 }) => {
-  await openLocked(app, '/members/new');
+  await openLocked(app, '/gifts/new');
   await typePin(app);
-  await app.getField('Name').fill('Mia');
-  await app.pressButton('Close');
-  await expect(app.getButton('Keep editing')).toBeVisible();
+  await app.getField('Name').fill('Kite');
+  await app.pressButton(/^Picture/);
+  await expect(app.getByRole('dialog', 'Picture')).toBeVisible();
   await sendToBackground(page);
   await expect(page.getByRole('button')).toHaveText(['Unlock', 'Back']);
   await app.pressButton('Unlock');
   await typePin(app);
-  await app.pressButton('Keep editing');
-  await expect(app.getField('Name')).toHaveValue('Mia');
+  await app.getByRole('dialog', 'Picture').getByRole('button', { name: 'Close' }).click();
+  await expect(app.getField('Name')).toHaveValue('Kite');
+});
+
+test("a parent's open confirmation is not left for a child to answer", async ({ app, page }) => {
+  await openLocked(app, '/settings/lock');
+  await typePin(app);
+  await app.pressButton('Remove PIN');
+  await expect(app.getButton('Remove')).toBeVisible();
+  await sendToBackground(page);
+  await expect(page.getByText('Remove the PIN?')).toHaveCount(0);
 });
 
 test('the app locks three minutes after the last input', async ({ app, page }) => {

@@ -2,9 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PromptHost, ToastHost } from '../components';
+import { PromptHost, ToastHost, dismissPrompt } from '../components';
 import { SignInPromptHost } from '../features/account';
-import { ParentLockHost } from '../features/parentLock';
+import { HiddenWhileLocked, ParentLockHost } from '../features/parentLock';
 import { useTheme } from '../hooks';
 import BackgroundTasks from './BackgroundTasks';
 import { LINKING } from './navigation/linking';
@@ -27,12 +27,16 @@ export default function AppShell() {
       linking={LINKING}
       theme={navigationTheme}
       documentTitle={{ formatter: () => t('common.appName') }}
+      // A link or the browser's back button can remove the screen that opened the prompt.
+      onStateChange={dismissPrompt}
     >
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <ParentLockHost>
         <RootNavigator />
         <BackgroundTasks />
-        <SignInPromptHost />
+        <HiddenWhileLocked>
+          <SignInPromptHost />
+        </HiddenWhileLocked>
         <PromptHost />
         <ToastHost />
       </ParentLockHost>

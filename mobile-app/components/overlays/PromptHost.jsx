@@ -1,9 +1,8 @@
 import ConfirmSheet from './ConfirmSheet';
 import OptionSheet from './OptionSheet';
-import { answerPrompt, usePromptStore } from './prompts';
+import { answerPrompt, dismissPrompt, usePromptStore } from './prompts';
 
 const acceptPrompt = () => answerPrompt(true);
-const cancelPrompt = () => answerPrompt(null);
 
 /** Displays the sheets of confirm() and chooseOption(). Mount one, after the navigator. */
 export default function PromptHost() {
@@ -15,13 +14,13 @@ export default function PromptHost() {
         {...sheetProps}
         isOpen={type === 'confirm'}
         onConfirm={acceptPrompt}
-        onClose={cancelPrompt}
+        onClose={dismissPrompt}
       />
       <OptionSheet
         {...sheetProps}
         isOpen={type === 'option'}
         onChoose={answerPrompt}
-        onClose={cancelPrompt}
+        onClose={dismissPrompt}
       />
     </>
   );

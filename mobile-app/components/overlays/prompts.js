@@ -11,8 +11,10 @@ export function answerPrompt(answer) {
   prompt?.resolve(answer);
 }
 
+export const dismissPrompt = () => answerPrompt(null);
+
 function openPrompt(type, sheetProps) {
-  answerPrompt(null);
+  dismissPrompt();
   return new Promise((resolve) => {
     usePromptStore.setState({ prompt: { type, sheetProps, resolve } });
   });

@@ -1,3 +1,4 @@
+export { default as HiddenWhileLocked } from './components/HiddenWhileLocked';
 export { default as LockButton } from './components/LockButton';
 export { default as LockOffer } from './components/LockOffer';
 export { default as ParentGate } from './components/ParentGate';

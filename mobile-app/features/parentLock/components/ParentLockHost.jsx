@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dismissToast } from '../../../components';
+import { dismissPrompt, dismissToast } from '../../../components';
 import { useIsLocked } from '../../../hooks';
 import { useAutoLock } from '../hooks/useAutoLock';
 import { useLockOfferTrigger } from '../hooks/useLockOfferTrigger';
@@ -15,8 +15,10 @@ export default function ParentLockHost({ children }) {
   useLockOfferTrigger();
 
   useEffect(() => {
-    // A toast can carry a parent's action, such as Undo.
-    if (isLocked) dismissToast();
+    if (!isLocked) return;
+    // Both can carry a parent's action, such as Undo or deleting the account.
+    dismissToast();
+    dismissPrompt();
   }, [isLocked]);
 
   return (
@@ -24,6 +26,8 @@ export default function ParentLockHost({ children }) {
       onTouchStart={restartIdleTimeout}
       onPointerDown={restartIdleTimeout}
       onKeyDownCapture={restartIdleTimeout}
+      // A phone's soft keyboard sends no touch or key event, but a field's change event bubbles.
+      onChange={restartIdleTimeout}
       style={styles.host}
     >
       {children}

@@ -1,15 +1,13 @@
 import { deleteSpecialPlan, findSpecialPlanView } from '@plumjar/core';
 import Clock from 'lucide-react-native/icons/clock';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Card,
-  DeleteRow,
-  IconButton,
+  EditDeleteButtons,
   MissingRecord,
   Screen,
   TitleBar,
@@ -61,11 +59,9 @@ export default function SpecialPlanDetailScreen({ navigation, route }) {
     else setViewBeforeDeletion(null);
   }
 
-  const editButton = <IconButton icon={Pencil} label={t('common.edit')} onPress={handleEdit} />;
-
   return (
     <>
-      <Screen header={<TitleBar title={t('specialPlans.detailTitle')} trailing={editButton} />}>
+      <Screen header={<TitleBar title={t('specialPlans.detailTitle')} />}>
         <Card>
           <SpecialPlanSummary view={view} />
         </Card>
@@ -88,10 +84,8 @@ export default function SpecialPlanDetailScreen({ navigation, route }) {
         {status === 'expired' && (
           <Banner tone="warning" icon={Clock} message={t('specialPlans.expiredHint')} />
         )}
+        <EditDeleteButtons onEdit={handleEdit} onDelete={handleDelete} />
         <SpecialPlanEntries specialPlan={specialPlan} />
-        <Card isList>
-          <DeleteRow onPress={handleDelete} />
-        </Card>
       </Screen>
       <AchievementConfetti isAchieved={isAchieved} />
     </>
