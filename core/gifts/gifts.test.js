@@ -27,6 +27,14 @@ test('confirming one redemption twice spends once', () => {
   assert.deepEqual([family.getBalance(), getStockLeft(family, gift)], [35, 1]);
 });
 
+test('a cost that changed during the confirmation is not charged', () => {
+  const { family, gift } = createFamilyWithGift(60);
+  editGift(family, gift, { cost: 40 });
+  const input = { giftId: gift.id, redemptionId: family.createId(), confirmedCost: 25 };
+  assert.equal(family.tryAction(core.redeemGift, input).refusal.code, 'giftCostChanged');
+  assert.equal(family.getBalance(), 60);
+});
+
 test('cancelling twice after a price change refunds the paid cost and the stock once', () => {
   const { family, gift } = createFamilyWithGift(30, { stockLeft: 1 });
   const redemptionRef = family.redeemGift(gift);

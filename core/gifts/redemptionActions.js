@@ -15,11 +15,17 @@ export function findRedemptionRefusal({ stockLeft, missingPoints }) {
   return null;
 }
 
-/** The caller creates `redemptionId` once per confirmation, so a second press changes nothing. */
-export function redeemGift(snapshot, { giftId, redemptionId }, context) {
+/**
+ * The caller creates `redemptionId` once per confirmation, so a second press changes nothing.
+ * `confirmedCost`, if given, is the cost that the user saw. A sync may have changed it since.
+ */
+export function redeemGift(snapshot, { giftId, redemptionId, confirmedCost }, context) {
   const gift = requireRecord(snapshot, 'gifts', { id: giftId });
   const ref = { id: redemptionId, memberId: gift.memberId, homeMonth: getMonthKey(context.now) };
   if (findRecord(snapshot, 'redemptions', ref)) return {};
+  if (confirmedCost !== undefined && confirmedCost !== gift.cost) {
+    throw new Refusal('giftCostChanged');
+  }
 
   const refusal = findRedemptionRefusal(createGiftView(snapshot, gift));
   if (refusal) throw new Refusal(refusal.code, refusal.params);

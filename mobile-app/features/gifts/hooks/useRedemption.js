@@ -1,5 +1,6 @@
 import { findRedemptionRefusal, getBalance, redeemGift } from '@plumjar/core';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playHaptic, showToast } from '../../../components';
 import { showRefusal, useDispatchAction, useFamilyQuery } from '../../../hooks';
@@ -11,10 +12,16 @@ import { useServices } from '../../../services/AppContext';
  */
 export function useRedemption({ memberId, onRedeemed }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { createId } = useServices();
   const dispatchAction = useDispatchAction();
   const [request, setRequest] = useState(null);
   const balance = useFamilyQuery(getBalance, memberId);
+
+  const dismissRequest = useCallback(() => setRequest(null), []);
+
+  // The active member and the balance can both change while the screen is hidden.
+  useEffect(() => navigation.addListener('blur', dismissRequest), [navigation, dismissRequest]);
 
   function requestRedemption(giftView) {
     const refusal = findRedemptionRefusal(giftView);
@@ -22,11 +29,10 @@ export function useRedemption({ memberId, onRedeemed }) {
     else setRequest({ gift: giftView.gift, balance, redemptionId: createId() });
   }
 
-  const dismissRequest = () => setRequest(null);
-
   async function confirmRequest() {
     const { gift, redemptionId } = request;
-    const changes = await dispatchAction(redeemGift, { giftId: gift.id, redemptionId });
+    const input = { giftId: gift.id, redemptionId, confirmedCost: gift.cost };
+    const changes = await dispatchAction(redeemGift, input);
     dismissRequest();
     if (!changes?.redemptions) return;
     playHaptic('success');
