@@ -1,3 +1,4 @@
+import { createParentLock } from '@plumjar/core';
 import { TestFamily } from '@plumjar/core/testing/testFamily';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createLimitFamily, fillRoutePath } from '../testing/limitFamily';
@@ -39,6 +40,32 @@ test('redeeming a gift deducts its cost', async () => {
   await pressButton('Redeem Film');
   await pressButton('Confirm');
   expect(await findButton('Lee, 5 points')).toBeOnTheScreen();
+});
+
+describe('with a parent lock that accepts fingerprint or face', () => {
+  async function scanAtMemberForm({ isRecognised }) {
+    await renderApp({
+      family: new TestFamily(),
+      path: '/members/new',
+      settings: {
+        parentLock: createParentLock({ pin: '2468', salt: 'salt', usesBiometrics: true }),
+      },
+      services: {
+        biometrics: { isAvailable: async () => true, authenticate: async () => isRecognised },
+      },
+    });
+    await pressButton('Use fingerprint or face');
+  }
+
+  test('a recognised scan unlocks', async () => {
+    await scanAtMemberForm({ isRecognised: true });
+    expect(await findButton('Save')).toBeOnTheScreen();
+  });
+
+  test('an unrecognised scan does not unlock', async () => {
+    await scanAtMemberForm({ isRecognised: false });
+    expect(screen.queryByText('Save', { includeHiddenElements: true })).toBeNull();
+  });
 });
 
 /** Charts and lists draw only once they know their size, which no native view reports here. */

@@ -31,6 +31,12 @@ NativeModules.AndroidWidget = {
   drawWidgetById: jest.fn(),
 };
 
+globalThis.expo.modules.ExpoLocalAuthentication = {
+  hasHardwareAsync: jest.fn(async () => false),
+  isEnrolledAsync: jest.fn(async () => false),
+  authenticateAsync: jest.fn(),
+};
+
 Object.assign(globalThis.expo.modules, NATIVE_NOTIFICATION_MODULES);
 beforeEach(resetNotificationSystem);
 jest.mock('expo-network', () => ({
