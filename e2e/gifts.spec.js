@@ -37,6 +37,25 @@ test('Redeem says how many points are missing', async ({ app }) => {
   await expect(app.getDialog()).toBeHidden();
 });
 
+test('leaving the tab ends an unconfirmed redemption', async ({ app, page }) => {
+  await app.open('/week', createFamilyWithGift(30));
+  await app.pressButton('Gifts');
+  await app.pressButton('Redeem Film');
+  await page.goBack();
+  await app.pressButton('Gifts');
+  await expect(app.getButton('Redeem Film')).toBeVisible();
+  await expect(app.getDialog()).toHaveCount(0);
+});
+
+test('a gift is deleted from its editor', async ({ app }) => {
+  await app.open('/gifts', createFamilyWithGift(30));
+  await app.pressButton('Film, 25 points, Unlimited');
+  await app.pressButton('Edit');
+  await app.pressButton('Delete');
+  await app.pressButton('Confirm');
+  await expect(app.getText('No gifts yet')).toBeVisible();
+});
+
 test('pressing Confirm twice redeems once', async ({ app, page }) => {
   await app.open('/gifts', createFamilyWithGift(30, { stockLeft: 2 }));
   await app.pressButton('Redeem Film');

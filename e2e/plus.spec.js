@@ -17,6 +17,14 @@ test('a third member opens the paywall, which names the limit', async ({ app }) 
   await expect(app.getText('The free version has room for 2 family members.')).toBeVisible();
 });
 
+test('a link to the form for a third member names the limit at once', async ({ app, page }) => {
+  const family = new TestFamily();
+  family.addMember('Mia');
+  await app.open('/members/new', { family });
+  await app.pressButton(/^The free version has room for 2 family members/);
+  await expect(page).toHaveURL(/\/plus\?feature=members$/);
+});
+
 test('the week after next opens the paywall', async ({ app, page }) => {
   await app.open('/week', { family: new TestFamily() });
   await app.pressButton('Next week');

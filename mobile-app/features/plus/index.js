@@ -1,3 +1,4 @@
+export { default as LimitBanner } from './components/LimitBanner';
 export { default as PlusCard } from './components/PlusCard';
 export { default as PlusHero } from './components/PlusHero';
 export { useEntitlementRefresh } from './hooks/useEntitlementRefresh';

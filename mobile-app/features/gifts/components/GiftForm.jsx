@@ -1,7 +1,22 @@
-import { LIMITS, createGifts, giftDraftSchema, listMembers, updateGift } from '@plumjar/core';
+import {
+  LIMITS,
+  createGifts,
+  giftDraftSchema,
+  listGiftViews,
+  listMembers,
+  updateGift,
+} from '@plumjar/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, EditorScreen, EmojiField, Field, NumberField, TextField } from '../../../components';
+import {
+  Card,
+  DeleteRow,
+  EditorScreen,
+  EmojiField,
+  Field,
+  NumberField,
+  TextField,
+} from '../../../components';
 import { GIFT_EMOJI } from '../../../constants';
 import {
   useActiveMember,
@@ -9,10 +24,13 @@ import {
   useDispatchAction,
   useEditorForm,
   useFamilyQuery,
+  useFirstResult,
   useUpdateSettings,
 } from '../../../hooks';
 import { MemberPicker } from '../../members';
 import { PhotoField } from '../../photos';
+import { LimitBanner } from '../../plus';
+import { useDeleteGift } from '../hooks/useDeleteGift';
 import { getGiftEmoji } from '../services/getGiftEmoji';
 import StockField from './StockField';
 
@@ -36,7 +54,9 @@ export default function GiftForm({ giftView }) {
   const { t } = useTranslation();
   const dispatchAction = useDispatchAction();
   const updateSettings = useUpdateSettings();
+  const confirmAndDeleteGift = useDeleteGift();
   const activeMemberId = useActiveMember().id;
+  const initialGiftCount = useFirstResult(useFamilyQuery(listGiftViews, activeMemberId)).length;
   const memberCount = useFamilyQuery(listMembers).length;
   const { control, formState, handleSubmit, setValue } = useEditorForm({
     schema: giftDraftSchema,
@@ -60,6 +80,10 @@ export default function GiftForm({ giftView }) {
     if (await dispatchAction(updateGift, input)) leaveEditor();
   }
 
+  async function handleDelete() {
+    if (await confirmAndDeleteGift(giftView.gift)) leaveEditor();
+  }
+
   function handlePhotoRemove() {
     setValue('imageId', null, { shouldDirty: true });
     setValue('newImage', null, { shouldDirty: true });
@@ -80,6 +104,7 @@ export default function GiftForm({ giftView }) {
       title={giftView ? t('gifts.editTitle') : t('gifts.newTitle')}
       onSave={handleSubmit(giftView ? handleUpdate : handleCreate)}
     >
+      {!giftView && <LimitBanner feature="gifts" usage={initialGiftCount + 1} />}
       <Card>
         <Field
           control={control}
@@ -119,6 +144,11 @@ export default function GiftForm({ giftView }) {
             label={t('gifts.members')}
             hint={t('gifts.membersHint')}
           />
+        </Card>
+      )}
+      {giftView && (
+        <Card isList>
+          <DeleteRow onPress={handleDelete} />
         </Card>
       )}
     </EditorScreen>

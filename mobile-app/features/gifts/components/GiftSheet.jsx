@@ -1,20 +1,20 @@
-import { deleteGift, setGiftPinned } from '@plumjar/core';
+import { setGiftPinned } from '@plumjar/core';
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, FieldRow, Points, Sheet, confirm } from '../../../components';
+import { AppText, Button, EditDeleteButtons, Points, Sheet } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useDispatchAction } from '../../../hooks';
+import { useDeleteGift } from '../hooks/useDeleteGift';
 import GiftPicture from './GiftPicture';
 
 function GiftDetails({ giftView: { gift, stockLeft, isPinned }, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatchAction = useDispatchAction();
+  const confirmAndDeleteGift = useDeleteGift();
   const giftId = gift.id;
 
   function handlePin() {
@@ -27,15 +27,9 @@ function GiftDetails({ giftView: { gift, stockLeft, isPinned }, onClose }) {
     navigation.navigate('EditGift', { giftId });
   }
 
-  async function handleDelete() {
+  function handleDelete() {
     onClose();
-    const isConfirmed = await confirm({
-      icon: Trash,
-      title: t('gifts.deleteTitle', { name: gift.name }),
-      message: t('gifts.deleteMessage'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await dispatchAction(deleteGift, { giftId });
+    confirmAndDeleteGift(gift);
   }
 
   return (
@@ -55,10 +49,7 @@ function GiftDetails({ giftView: { gift, stockLeft, isPinned }, onClose }) {
         haptic="medium"
         onPress={handlePin}
       />
-      <FieldRow>
-        <Button variant="secondary" icon={Pencil} label={t('common.edit')} onPress={handleEdit} />
-        <Button variant="danger" icon={Trash} label={t('common.delete')} onPress={handleDelete} />
-      </FieldRow>
+      <EditDeleteButtons onEdit={handleEdit} onDelete={handleDelete} />
     </>
   );
 }

@@ -21,6 +21,7 @@ import { useDiscardGuard, useDispatchAction, useUpdateSettings } from '../../../
 import { useMemberForm } from '../hooks/useMemberForm';
 import { confirmMemberDeletion } from '../services/confirmMemberDeletion';
 import MemberFields from './MemberFields';
+import MemberLimitBanner from './MemberLimitBanner';
 
 /** @param {{ member: object | null }} props Null adds a member. */
 export default function MemberForm({ member }) {
@@ -57,6 +58,7 @@ export default function MemberForm({ member }) {
       title={member ? t('members.editTitle') : t('members.newTitle')}
       onSave={handleSubmit(member ? handleUpdate : handleCreate)}
     >
+      {!member && <MemberLimitBanner />}
       <MemberFields control={control} storedImageId={getAvatarImageId(member)} />
       <Card isList>
         <Field
