@@ -1,6 +1,6 @@
 import { Refusal, requireRecord } from '../actions/Refusal.js';
 import { getMonthKey } from '../dates/localDate.js';
-import { createRecord, reviseRecord } from '../records/revisions.js';
+import { createRecord, reviseRecord, reviseWithLowPriority } from '../records/revisions.js';
 import { findRecord } from '../snapshot/readSnapshot.js';
 import { createGiftView } from './giftQueries.js';
 
@@ -54,5 +54,5 @@ export function setRedemptionHandedOver(snapshot, { redemptionRef, isHandedOver 
   if (redemption.status === 'cancelled') throw new Refusal('redemptionCancelled');
   if (isHandedOver === Boolean(redemption.handedOverAt)) return {};
   const handedOverAt = isHandedOver ? context.now : null;
-  return { redemptions: [reviseRecord(redemption, { handedOverAt }, context)] };
+  return { redemptions: reviseWithLowPriority(redemption, { handedOverAt }) };
 }

@@ -72,7 +72,7 @@ export function updateMember(snapshot, { memberId, draft }, context) {
 export function reorderMembers(snapshot, { memberIds }, context) {
   const members = listMembers(snapshot);
   assertFeatureAvailable(context, 'memberOrder', members.length);
-  return { members: reorderRecords(members, memberIds, context) };
+  return { members: reorderRecords(members, memberIds) };
 }
 
 export function archiveMember(snapshot, { memberId }, context) {

@@ -1,5 +1,5 @@
 // Sort orders. Ties are broken by id, so that every device shows the same order.
-import { reviseIfChanged } from './revisions.js';
+import { reviseWithLowPriority } from './revisions.js';
 
 /** Code-unit order, which is chronological for dates, times and canonical timestamps. */
 export function compareStrings(left, right) {
@@ -16,10 +16,10 @@ export const compareByOrder = (left, right) =>
 export const getNextOrder = (records) => Math.max(-1, ...records.map(({ order }) => order)) + 1;
 
 /** Records that `orderedIds` omits, such as one synced during a drag, follow the listed ones. */
-export function reorderRecords(records, orderedIds, context) {
+export function reorderRecords(records, orderedIds) {
   const listed = orderedIds.flatMap((id) => records.filter((record) => record.id === id));
   const unlisted = records.filter(({ id }) => !orderedIds.includes(id));
   return [...listed, ...unlisted].flatMap((record, order) =>
-    reviseIfChanged(record, { order }, context),
+    reviseWithLowPriority(record, { order }),
   );
 }

@@ -35,3 +35,10 @@ export function reviseIfChanged(record, fields, context) {
   );
   return hasChanged ? [reviseRecord(record, fields, context)] : [];
 }
+
+/**
+ * Like reviseIfChanged, but only 1 ms later than `record`, so that any change that another device
+ * makes meanwhile wins. For edits that must not undo a deletion, a tick or a refund.
+ */
+export const reviseWithLowPriority = (record, fields) =>
+  reviseIfChanged(record, fields, { now: record.updatedAt });

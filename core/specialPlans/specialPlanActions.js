@@ -1,6 +1,12 @@
 import { Refusal, parseDraft, requireRecord } from '../actions/Refusal.js';
 import { getMonthKey } from '../dates/localDate.js';
-import { createRecord, deleteRecord, reviseIfChanged, reviseRecord } from '../records/revisions.js';
+import {
+  createRecord,
+  deleteRecord,
+  reviseIfChanged,
+  reviseRecord,
+  reviseWithLowPriority,
+} from '../records/revisions.js';
 import { specialPlanDraftSchema } from './specialPlanDraft.js';
 import { areAllItemsDone, listGoalItems } from './specialPlanQueries.js';
 
@@ -38,7 +44,7 @@ export function updateSpecialPlan(
   const savedItems = items.flatMap(({ itemId, text }, order) => {
     if (!itemId) return [createGoalItem(specialPlanId, text, order, context)];
     const storedItem = storedItems.find(({ id }) => id === itemId);
-    return storedItem ? reviseIfChanged(storedItem, { text, order }, context) : [];
+    return storedItem ? reviseWithLowPriority(storedItem, { text, order }) : [];
   });
   const removedItems = storedItems.filter(({ id }) => removedItemIds.includes(id));
   return {

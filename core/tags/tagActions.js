@@ -43,8 +43,8 @@ export function updateTag(snapshot, { tagId, draft }, context) {
   return { tags: reviseIfChanged(tag, { ...fields, order }, context) };
 }
 
-export function reorderTags(snapshot, { parentId, tagIds }, context) {
-  return { tags: reorderRecords(listChildTags(snapshot, parentId), tagIds, context) };
+export function reorderTags(snapshot, { parentId, tagIds }) {
+  return { tags: reorderRecords(listChildTags(snapshot, parentId), tagIds) };
 }
 
 /** One tombstone is enough: tagTree.js untags the plans and lifts the children. */

@@ -17,8 +17,8 @@ export function updateTemplate(snapshot, { templateId, draft }, context) {
   return { templates: reviseIfChanged(template, parseDraft(templateDraftSchema, draft), context) };
 }
 
-export function reorderTemplates(snapshot, { templateIds }, context) {
-  return { templates: reorderRecords(listOwnTemplates(snapshot), templateIds, context) };
+export function reorderTemplates(snapshot, { templateIds }) {
+  return { templates: reorderRecords(listOwnTemplates(snapshot), templateIds) };
 }
 
 export function deleteTemplate(snapshot, { templateId }, context) {

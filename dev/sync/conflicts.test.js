@@ -124,6 +124,53 @@ test('a deleted member stays deleted when the other device ticks and adds plans'
   await assertDevicesAgree(phone, tablet);
 });
 
+test('a later reorder does not revive a deleted member', async () => {
+  const { phone, tablet, lee } = await createFamily();
+  const mia = await tablet.addMember('Mia');
+  phone.clock.time += 60_000;
+  await phone.runAction(core.deleteMember, { memberId: lee.id });
+  tablet.clock.time += 120_000;
+  await tablet.runAction(core.reorderMembers, { memberIds: [mia.id, lee.id] });
+  await syncDevices(tablet, phone);
+  assert.deepEqual(tablet.listMemberNames(), ['Mia']);
+  await assertDevicesAgree(phone, tablet);
+});
+
+test('a later handover does not undo a cancellation', async () => {
+  const { phone, tablet, lee } = await createFamily();
+  await phone.addPoints(lee, 30);
+  const [redemptionRef] = (await phone.redeemGift(await phone.addGift(lee))).redemptions;
+  await syncDevices(phone, tablet);
+  phone.clock.time += 60_000;
+  await phone.runAction(core.cancelRedemption, { redemptionRef });
+  tablet.clock.time += 120_000;
+  await tablet.runAction(core.setRedemptionHandedOver, { redemptionRef, isHandedOver: true });
+  await syncDevices(tablet, phone);
+  assert.equal(tablet.getBalance(lee), 30);
+  await assertDevicesAgree(phone, tablet);
+});
+
+test("a later edit of a goal item's text keeps the tick of the other device", async () => {
+  const { phone, tablet, lee, plan } = await createFamily();
+  const draft = { ...core.createSpecialPlanDraft(plan.date), title: 'Swim', points: 20 };
+  const { goalItems } = await phone.runAction(core.createSpecialPlan, {
+    memberId: lee.id,
+    draft: { ...draft, items: [{ itemId: null, text: 'Flaot' }] },
+  });
+  const [{ id: itemId, specialPlanId }] = goalItems;
+  await syncDevices(phone, tablet);
+  phone.clock.time += 60_000;
+  await phone.runAction(core.setGoalItemDone, { itemId, done: true });
+  tablet.clock.time += 120_000;
+  await tablet.runAction(core.updateSpecialPlan, {
+    specialPlanId,
+    draft: { ...draft, items: [{ itemId, text: 'Float' }] },
+  });
+  await syncDevices(tablet, phone);
+  assert.equal(tablet.getBalance(lee), 20);
+  await assertDevicesAgree(phone, tablet);
+});
+
 test('a member who is revived by a later edit is not paid twice', async () => {
   const { backend, phone, tablet, lee, plan } = await createFamily();
   const laptop = await launchDevice(backend, 'laptop');
