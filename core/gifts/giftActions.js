@@ -6,7 +6,7 @@ import {
   createRequiredTextField,
   createTypedIntegerField,
   emojiField,
-  idField,
+  imageIdField,
   memberIdsField,
 } from '../records/fields.js';
 import { getGiftPinId } from '../records/ids.js';
@@ -27,7 +27,7 @@ export const giftDraftSchema = v.object({
   name: createRequiredTextField(LIMITS.giftName),
   cost: createTypedIntegerField(1, LIMITS.points),
   icon: emojiField,
-  imageId: v.nullish(idField),
+  imageId: imageIdField,
   newImage: newImageField,
   stockLeft: v.optional(stockLeftField, null),
 });

@@ -1,5 +1,6 @@
 // Images are records of their own, so that renaming their owner does not send the bytes again.
 import * as v from 'valibot';
+import { isInlineImage } from '../records/fields.js';
 import { createRecord, reviseRecord } from '../records/revisions.js';
 import { imageFields } from '../records/schemas.js';
 import { findLiveRecord } from '../snapshot/readSnapshot.js';
@@ -15,8 +16,9 @@ export const toDataUri = ({ mimeType, data }) => `data:${mimeType};base64,${data
 const findImage = (snapshot, imageId) =>
   imageId ? findLiveRecord(snapshot, 'images', { id: imageId }) : null;
 
-/** Null when `imageId` is unset, deleted or not synced yet. */
+/** Null when `imageId` is unset, deleted or not synced yet. Never a URL that would be fetched. */
 export function findImageUri(snapshot, imageId) {
+  if (isInlineImage(imageId)) return imageId;
   const image = findImage(snapshot, imageId);
   return image ? toDataUri(image) : null;
 }

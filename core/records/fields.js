@@ -27,6 +27,9 @@ export const LIMITS = {
 export const QUADRANTS = ['Q1', 'Q2', 'Q3', 'Q4'];
 export const DEFAULT_QUADRANT = 'Q4';
 
+// Unlike v.uuid, this ignores the version and variant bits, which a hand-written id may lack.
+const ID_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const INLINE_IMAGE_PATTERN = /^data:image\/(jpeg|png|webp);base64,/;
 const TIMESTAMP_PATTERN =
   /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
 const CANONICAL_TIMESTAMP_PATTERN = /\.\d{3}Z$/;
@@ -37,6 +40,9 @@ const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 export const encodeIssue = (code, params) => JSON.stringify({ code, ...params });
 
 export const isStorableText = (text) => !UNSTORABLE_CHARACTER.test(text);
+
+export const isInlineImage = (value) =>
+  typeof value === 'string' && INLINE_IMAGE_PATTERN.test(value);
 
 function isValidTimestamp(text) {
   if (!TIMESTAMP_PATTERN.test(text)) return false;
@@ -58,7 +64,16 @@ export function parseTypedInteger(input) {
   return /^[+-]?(\d+|\d{1,3}(,\d{3})+)$/.test(text) ? Number(text.replaceAll(',', '')) || 0 : NaN;
 }
 
-export const idField = v.pipe(v.string(), v.uuid(encodeIssue('invalidId')), v.toLowerCase());
+export const idField = v.pipe(
+  v.string(),
+  v.regex(ID_PATTERN, encodeIssue('invalidId')),
+  v.toLowerCase(),
+);
+
+/** The id of an image record or, in a record that the app did not write, a data URI. */
+export const imageIdField = v.nullish(
+  v.lazy((input) => (isInlineImage(input) ? v.string() : idField)),
+);
 
 export const timestampField = v.pipe(
   v.string(),

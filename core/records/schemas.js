@@ -1,5 +1,6 @@
 // The stored and synced records. Objects are loose, so that fields from a newer version survive.
 import * as v from 'valibot';
+import { MAX_SYNC_RECORD_BYTES } from '../sync/protocolLimits.js';
 import {
   LIMITS,
   colorField,
@@ -12,6 +13,8 @@ import {
   encodeIssue,
   flagField,
   idField,
+  imageIdField,
+  isInlineImage,
   monthField,
   quadrantField,
   timeField,
@@ -106,6 +109,16 @@ function createDerivedIdSchema(fields, getExpectedId) {
   );
 }
 
+const templateRepeatSchema = v.looseObject({
+  ...repeatRuleFields,
+  startDate: v.nullish(dateField),
+  endDate: v.nullish(dateField),
+});
+
+/** Screens render `icon` as text, so an image there moves to the field for images. */
+const moveInlineIcon = (gift) =>
+  isInlineImage(gift?.icon) ? { ...gift, icon: null, imageId: gift.icon } : gift;
+
 const planChildFields = { planId: idField, memberId: idField, homeMonth: homeMonthField };
 
 /** In dependency order: a record refers only to earlier collections or to its own. */
@@ -114,7 +127,8 @@ export const RECORD_SCHEMAS = {
   members: createRecordSchema({
     name: createRequiredTextField(LIMITS.memberName),
     avatarType: v.picklist(AVATAR_TYPES),
-    avatarValue: createTextField(64),
+    // Long enough for an inline image.
+    avatarValue: createTextField(MAX_SYNC_RECORD_BYTES),
     order: orderField,
     archived: flagField,
     usesPictureTiles: v.nullish(v.boolean()),
@@ -139,7 +153,7 @@ export const RECORD_SCHEMAS = {
         points: planPointsField,
         quadrant: quadrantField,
         tagName: v.nullish(createTextField(LIMITS.tagName)),
-        repeat: v.nullish(v.looseObject(repeatRuleFields)),
+        repeat: v.nullish(templateRepeatSchema),
       }),
       LIMITS.templateItemCount,
     ),
@@ -207,15 +221,19 @@ export const RECORD_SCHEMAS = {
     done: flagField,
     doneAt: v.nullish(timestampField),
   }),
-  gifts: createRecordSchema({
-    memberId: idField,
-    name: createRequiredTextField(LIMITS.giftName),
-    cost: costField,
-    icon: emojiField,
-    imageId: v.nullish(idField),
-    stock: v.nullish(createIntegerField(0, MAX_TOTAL)),
-    templateId: v.nullish(createTextField(64)),
-  }),
+  gifts: v.pipe(
+    v.unknown(),
+    v.transform(moveInlineIcon),
+    createRecordSchema({
+      memberId: idField,
+      name: createRequiredTextField(LIMITS.giftName),
+      cost: costField,
+      icon: emojiField,
+      imageId: imageIdField,
+      stock: v.nullish(createIntegerField(0, MAX_TOTAL)),
+      templateId: v.nullish(createTextField(64)),
+    }),
+  ),
   giftPins: createDerivedIdSchema({ memberId: idField, giftId: v.nullish(idField) }, (pin) =>
     getGiftPinId(pin.memberId),
   ),

@@ -11,7 +11,7 @@ import {
   encodeIssue,
 } from '../records/fields.js';
 import { REPEAT_KINDS, planContentFields, repeatRuleFields } from '../records/schemas.js';
-import { CHOSEN_DAY_CHECKS, DEFAULT_REPEAT_DAY_COUNT } from '../repeats/repeatDraft.js';
+import { CHOSEN_DAY_CHECKS } from '../repeats/repeatDraft.js';
 import { createRuleOfLength, getRepeatDayCount } from './templateRepeat.js';
 
 const DEFAULT_GIFT_COST = 20;
@@ -67,7 +67,7 @@ function createPatternDraft(rule) {
     ...rule,
     weekdays: rule?.kind === 'weekdays' ? rule.weekdays : [1, 2, 3, 4, 5],
     monthDays: rule?.monthDays ?? [],
-    dayCount: String(rule ? getRepeatDayCount(rule) : DEFAULT_REPEAT_DAY_COUNT),
+    dayCount: String(getRepeatDayCount(rule)),
   };
 }
 
