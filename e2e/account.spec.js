@@ -67,7 +67,7 @@ test('a plan ticked on two offline devices is paid once', async ({ openDevice })
 
   for (const device of [phone, tablet]) {
     await device.goTo('/ledger');
-    await expect(device.page.getByText('Sync correction')).toBeVisible();
+    await expect(device.page.getByText('Automatic correction')).toBeVisible();
     await expect(device.getButton('Lee, 5 points')).toBeVisible();
   }
   await phone.openFromMenu('Week board');

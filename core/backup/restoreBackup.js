@@ -43,8 +43,7 @@ function undeleteRecords(snapshot, { storedById, deletedRecords }, context) {
   const changes = advanceTimestamps(snapshot, buildRecordSet(revisions));
   const changedSnapshot = applyLocalChanges(snapshot, changes);
   const ledgerEntries = createEntriesForChanges(changedSnapshot, changes, context);
-  const balancedSnapshot = applyLocalChanges(changedSnapshot, { ledgerEntries });
-  return requeueRevivedMembers(snapshot, balancedSnapshot, changes.members);
+  return applyLocalChanges(changedSnapshot, { ledgerEntries });
 }
 
 /**
@@ -86,8 +85,9 @@ export function restoreBackup(snapshot, { records, includesDeleted = false }, co
     comparison.records,
     context,
   );
-  if (rejected.length > 0) throw new BackupError('conflictingRecord', rejected[0]);
+  if (rejected.length > 0) throw new BackupError('conflictingRecord', { id: rejected[0].id });
 
   const ledgerEntries = [...(accepted.ledgerEntries ?? []), ...corrections];
-  return applyLocalChanges(baseSnapshot, { ...accepted, ledgerEntries });
+  const mergedSnapshot = applyLocalChanges(baseSnapshot, { ...accepted, ledgerEntries });
+  return requeueRevivedMembers(snapshot, mergedSnapshot, comparison.records.members);
 }

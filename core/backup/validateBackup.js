@@ -46,9 +46,8 @@ export async function validateBackup(document, onProgress) {
 
   for (const [collection, collectionInputs] of Object.entries(inputs)) {
     for (const [index, input] of collectionInputs.entries()) {
-      const { record, reason } = validateRecord(collection, input);
-      if (!record)
-        throw new BackupError('invalidRecord', { collection, number: index + 1, reason });
+      const { record, fault } = validateRecord(collection, input);
+      if (!record) throw new BackupError('invalidRecord', { collection, number: index + 1, fault });
       records[collection] ??= [];
       records[collection].push(record);
       validCount += 1;

@@ -10,7 +10,8 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 export const MIN_DATE = '1901-01-01';
 export const MAX_DATE = '2099-12-31';
 
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const SHORTEST_MONTH_DAY_COUNT = 28;
 
 const padNumber = (number) => String(number).padStart(2, '0');
 
@@ -29,7 +30,7 @@ export function toLocalDate(instant) {
 
 export function isValidDate(date) {
   if (!DATE_PATTERN.test(date) || date < MIN_DATE || date > MAX_DATE) return false;
-  return toLocalDate(toInstant(date)) === date;
+  return Number(date.slice(8)) <= SHORTEST_MONTH_DAY_COUNT || toLocalDate(toInstant(date)) === date;
 }
 
 export const addDays = (date, dayCount) => toLocalDate(addDaysToDate(toInstant(date), dayCount));

@@ -1,10 +1,9 @@
 // Merges incoming records into stored ones. The server runs it on a push, and a device on a restore.
 import { getMonthKey } from '../dates/localDate.js';
 import { createBalancingEntries } from '../points/balancingEntries.js';
-import { collectSubjectIds, getSubjectId } from '../points/subjects.js';
+import { getSubjectId } from '../points/subjects.js';
 import { buildRecordSet, flattenRecordSet } from '../records/recordSet.js';
 import { COLLECTIONS } from '../records/schemas.js';
-import { indexBy } from '../utils/collections.js';
 
 /** The field that gives a record its home month when neither it nor its subject has one. */
 const HOME_MONTH_SOURCES = {
@@ -17,8 +16,24 @@ const HOME_MONTH_SOURCES = {
   ledgerEntries: 'at',
 };
 
-/** All records of a subject share one member and home month. The first one seen fixes both. */
-const getLocationId = (collection, record) => getSubjectId(collection, record) ?? record.id;
+/**
+ * @typedef {object} RecordGroup The records of one subject, or one record that has no subject.
+ * @property {string} id
+ * @property {{ collection: string, record: object }[]} entries
+ * @property {object | null} location The first record with a member. All share its member and month.
+ * @property {boolean} hasIncoming
+ */
+
+/** @returns {RecordGroup} */
+function findOrCreateGroup(groupsById, collection, record) {
+  const id = getSubjectId(collection, record) ?? record.id;
+  let group = groupsById.get(id);
+  if (!group) {
+    group = { id, entries: [], location: null, hasIncoming: false };
+    groupsById.set(id, group);
+  }
+  return group;
+}
 
 function withHomeMonth(collection, record, location) {
   const sourceField = HOME_MONTH_SOURCES[collection];
@@ -46,18 +61,21 @@ function findConflict({ collection, record }, storedEntry, location) {
 
 /** Ledger entries are append-only. Any other record is replaced on a strictly later timestamp. */
 function replacesStored({ collection, record }, storedEntry) {
-  if (!storedEntry) return true;
   return collection !== 'ledgerEntries' && record.updatedAt > storedEntry.record.updatedAt;
 }
 
-/** Covers unchanged records too: sending a subject again is how a device has it checked again. */
-function createCorrections(mergedEntries, incoming, context) {
-  const subjectIds = collectSubjectIds(incoming);
-  const relatedEntries = mergedEntries.filter(
-    ({ collection, record }) =>
-      collection === 'members' || subjectIds.has(getSubjectId(collection, record)),
-  );
-  return createBalancingEntries(buildRecordSet(relatedEntries), context, { isCorrection: true });
+/**
+ * Covers unchanged records too: sending a subject again is how a device has it checked again.
+ * A deleted member's ledger is left as it is.
+ */
+function createCorrections(groupsById, entriesById, context) {
+  const isMemberDeleted = (memberId) => entriesById.get(memberId)?.record.deleted;
+  return [...groupsById.values()]
+    .filter(({ hasIncoming }) => hasIncoming)
+    .flatMap(({ id, entries }) =>
+      createBalancingEntries(id, entries, context, { isCorrection: true }),
+    )
+    .filter(({ memberId }) => !isMemberDeleted(memberId));
 }
 
 /**
@@ -69,33 +87,38 @@ function createCorrections(mergedEntries, incoming, context) {
  *   The records to store, each id once, and the ledger entries to store with them.
  */
 export function mergeRecords(stored, incoming, context) {
-  const storedEntries = flattenRecordSet(stored);
-  const entriesById = indexBy(storedEntries, ({ record }) => record.id);
-  const locations = new Map();
-  const recordLocation = ({ collection, record }) => {
-    if (record.memberId) locations.set(getLocationId(collection, record), record);
-  };
-  storedEntries.forEach(recordLocation);
+  const entriesById = new Map();
+  const groupsById = new Map();
+  function addEntry(group, entry) {
+    entriesById.set(entry.record.id, entry);
+    group.entries.push(entry);
+    if (entry.record.memberId) group.location ??= entry.record;
+  }
+  for (const entry of flattenRecordSet(stored)) {
+    addEntry(findOrCreateGroup(groupsById, entry.collection, entry.record), entry);
+  }
 
-  const acceptedById = new Map();
+  const acceptedEntries = new Set();
   const rejected = [];
   for (const collection of COLLECTIONS) {
     for (const record of incoming[collection] ?? []) {
-      const location = locations.get(getLocationId(collection, record));
-      const entry = { collection, record: withHomeMonth(collection, record, location) };
+      const group = findOrCreateGroup(groupsById, collection, record);
+      group.hasIncoming = true;
+      const entry = { collection, record: withHomeMonth(collection, record, group.location) };
       const storedEntry = entriesById.get(record.id);
-      const reason = findConflict(entry, storedEntry, location);
+      const reason = findConflict(entry, storedEntry, group.location);
       if (reason) {
         rejected.push({ id: record.id, reason });
+      } else if (!storedEntry) {
+        addEntry(group, entry);
+        acceptedEntries.add(entry);
       } else if (replacesStored(entry, storedEntry)) {
-        entriesById.set(record.id, entry);
-        acceptedById.set(record.id, entry);
-        recordLocation(entry);
+        storedEntry.record = entry.record;
+        acceptedEntries.add(storedEntry);
       }
     }
   }
 
-  const accepted = buildRecordSet(acceptedById.values());
-  const corrections = createCorrections([...entriesById.values()], incoming, context);
-  return { accepted, corrections, rejected };
+  const corrections = createCorrections(groupsById, entriesById, context);
+  return { accepted: buildRecordSet(acceptedEntries), corrections, rejected };
 }

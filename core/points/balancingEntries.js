@@ -1,8 +1,9 @@
 // The only source of ledger entries for plans, special plans and redemptions. The device calls it
 // after each action, and the server after each push.
+import { buildRecordSet } from '../records/recordSet.js';
 import { createRecord, getNextTimestamp } from '../records/revisions.js';
 import { sumBy } from '../utils/collections.js';
-import { describeSubject, groupBySubject } from './subjects.js';
+import { describeSubject } from './subjects.js';
 
 function getEntryType(kind, fromNet, toNet) {
   const isIncrease = toNet > fromNet;
@@ -43,21 +44,20 @@ function balanceSubject(subjectId, subject, entries, context, isCorrection) {
 }
 
 /**
- * The entries that bring each subject's net in the ledger to what it is owed.
- * A deleted member's ledger is left as it is.
- * @param {import('../records/recordSet.js').RecordSet} records The current revision of every
- *   record of the subjects to check, and the deleted members.
+ * The entries that bring a subject's net in the ledger to what it is owed.
+ * @param {{ collection: string, record: object }[]} subjectEntries The current revision of every
+ *   record of the subject.
  * @param {{ now: string, createId: () => string }} context
  * @param {{ isCorrection?: boolean }} [options] Marks entries caused by a merge, not by a user.
  */
-export function createBalancingEntries(records, context, { isCorrection = false } = {}) {
-  const deletedMembers = (records.members ?? []).filter(({ deleted }) => deleted);
-  const deletedMemberIds = new Set(deletedMembers.map(({ id }) => id));
-
-  return [...groupBySubject(records)].flatMap(([subjectId, subjectRecords]) => {
-    const subject = describeSubject(subjectRecords);
-    if (!subject || deletedMemberIds.has(subject.memberId)) return [];
-    const entries = subjectRecords.ledgerEntries ?? [];
-    return balanceSubject(subjectId, subject, entries, context, isCorrection);
-  });
+export function createBalancingEntries(
+  subjectId,
+  subjectEntries,
+  context,
+  { isCorrection = false } = {},
+) {
+  const records = buildRecordSet(subjectEntries);
+  const subject = describeSubject(records);
+  if (!subject) return [];
+  return balanceSubject(subjectId, subject, records.ledgerEntries ?? [], context, isCorrection);
 }

@@ -1,7 +1,8 @@
 // Finds in a snapshot what createBalancingEntries needs to know about an action's subjects.
-import { buildRecordSet, flattenRecordSet } from '../records/recordSet.js';
+import { flattenRecordSet } from '../records/recordSet.js';
 import { getFamilyCollection, getShards } from '../snapshot/readSnapshot.js';
 import { FAMILY_SHARD_KEY, getMonthShardKey, toRecordSet } from '../snapshot/shard.js';
+import { groupBy } from '../utils/collections.js';
 import { createBalancingEntries } from './balancingEntries.js';
 import { collectSubjectIds, getSubjectId } from './subjects.js';
 
@@ -24,5 +25,10 @@ export function createEntriesForChanges(snapshot, changes, context) {
   const subjectEntries = getShards(snapshot, listSubjectShardKeys(snapshot, changes))
     .flatMap((shard) => flattenRecordSet(toRecordSet(shard)))
     .filter(({ collection, record }) => subjectIds.has(getSubjectId(collection, record)));
-  return createBalancingEntries(buildRecordSet(subjectEntries), context);
+  const groups = groupBy(subjectEntries, ({ collection, record }) =>
+    getSubjectId(collection, record),
+  );
+  return [...groups].flatMap(([subjectId, group]) =>
+    createBalancingEntries(subjectId, group, context),
+  );
 }

@@ -1,7 +1,6 @@
 // A subject is anything that is owed points: a plan, a special plan or a redemption.
-import { buildRecordSet, flattenRecordSet } from '../records/recordSet.js';
+import { flattenRecordSet } from '../records/recordSet.js';
 import { areAllItemsDone } from '../specialPlans/specialPlanQueries.js';
-import { groupBy } from '../utils/collections.js';
 
 const SUBJECT_ID_FIELDS = {
   plans: 'id',
@@ -37,17 +36,6 @@ export function collectSubjectIds(recordSet) {
   );
   subjectIds.delete(undefined);
   return subjectIds;
-}
-
-/** @returns {Map<string, import('../records/recordSet.js').RecordSet>} By subject id. */
-export function groupBySubject(recordSet) {
-  const groups = groupBy(flattenRecordSet(recordSet), ({ collection, record }) =>
-    getSubjectId(collection, record),
-  );
-  groups.delete(undefined);
-  return new Map(
-    Array.from(groups, ([subjectId, entries]) => [subjectId, buildRecordSet(entries)]),
-  );
 }
 
 /** A penalty outlives its plan. A reward does so only when a repeat rule dropped the plan. */

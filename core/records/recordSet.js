@@ -2,9 +2,11 @@
 
 /** @returns {{ collection: string, record: object }[]} */
 export function flattenRecordSet(recordSet) {
-  return Object.entries(recordSet).flatMap(([collection, records]) =>
-    records.map((record) => ({ collection, record })),
-  );
+  const entries = [];
+  for (const [collection, records] of Object.entries(recordSet)) {
+    for (const record of records) entries.push({ collection, record });
+  }
+  return entries;
 }
 
 /** The inverse of flattenRecordSet. */

@@ -8,7 +8,19 @@ import { RECORD_SCHEMAS } from './schemas.js';
 
 export const MAX_RECORD_DEPTH = 8;
 
-const ISSUE_DESCRIPTIONS = {
+/** @typedef {{ field: string | null, code: string, min?: number, max?: number }} RecordFault */
+
+const PARSE_OPTIONS = { abortEarly: true };
+// In JSON: the longest escape, and the longest number with its punctuation.
+const MAX_CHARACTER_BYTES = 6;
+const MAX_SCALAR_BYTES = 32;
+
+const FAULT_DESCRIPTIONS = {
+  missing: () => 'is missing',
+  unknown: () => 'is unknown',
+  tooDeep: () => `is nested deeper than ${MAX_RECORD_DEPTH} levels`,
+  tooLarge: () => `is larger than ${MAX_SYNC_RECORD_BYTES} bytes`,
+  invalidType: ({ expected }) => `expected ${expected}`,
   required: () => 'expected a non-empty string',
   tooLong: ({ max }) => `expected at most ${max} characters`,
   tooMany: ({ max }) => `expected at most ${max} items`,
@@ -24,50 +36,69 @@ const ISSUE_DESCRIPTIONS = {
   invalidImage: () => `expected base64 of at most ${LIMITS.imageBytes} bytes`,
 };
 
+const isContainer = (value) => value !== null && typeof value === 'object';
+
 // Valibot's own messages quote the received value, which may be large or private.
-function describeIssue(issue) {
-  if (issue.input === undefined) return 'is missing';
-  if (!issue.message.startsWith('{')) return `expected ${issue.expected}`;
-  const { code, ...params } = JSON.parse(issue.message);
-  return ISSUE_DESCRIPTIONS[code](params);
+function decodeIssue({ input, message, expected }) {
+  if (input === undefined) return { code: 'missing' };
+  return message.startsWith('{') ? JSON.parse(message) : { code: 'invalidType', expected };
 }
 
 /** Covers the unknown fields too, which the schemas let through. */
 function findUnstorableValue(value, depth) {
-  if (typeof value === 'string') {
-    return isStorableText(value) ? undefined : ISSUE_DESCRIPTIONS.invalidText();
-  }
-  if (value === null || typeof value !== 'object') return undefined;
-  if (depth > MAX_RECORD_DEPTH) return `is nested deeper than ${MAX_RECORD_DEPTH} levels`;
-  for (const key of Object.keys(value)) {
-    const reason = findUnstorableValue(key, depth) ?? findUnstorableValue(value[key], depth + 1);
-    if (reason) return reason;
+  if (typeof value === 'string') return isStorableText(value) ? undefined : 'invalidText';
+  if (!isContainer(value)) return undefined;
+  if (depth > MAX_RECORD_DEPTH) return 'tooDeep';
+  for (const key in value) {
+    const code = findUnstorableValue(key, depth) ?? findUnstorableValue(value[key], depth + 1);
+    if (code) return code;
   }
   return undefined;
 }
 
+/** At least the bytes of `value` as JSON, and far cheaper than serializing it. */
+function estimateMaxBytes(value) {
+  if (typeof value === 'string') return MAX_SCALAR_BYTES + value.length * MAX_CHARACTER_BYTES;
+  let byteCount = MAX_SCALAR_BYTES;
+  if (!isContainer(value)) return byteCount;
+  for (const key in value) byteCount += estimateMaxBytes(key) + estimateMaxBytes(value[key]);
+  return byteCount;
+}
+
 function findSizeViolation(record) {
-  const json = JSON.stringify(record);
-  // A UTF-16 code unit takes at most 3 bytes, so only a long record has to be encoded.
   const isTooLarge =
-    json.length * 3 > MAX_SYNC_RECORD_BYTES &&
-    new TextEncoder().encode(json).length > MAX_SYNC_RECORD_BYTES;
-  return isTooLarge ? `is larger than ${MAX_SYNC_RECORD_BYTES} bytes` : undefined;
+    estimateMaxBytes(record) > MAX_SYNC_RECORD_BYTES &&
+    new TextEncoder().encode(JSON.stringify(record)).length > MAX_SYNC_RECORD_BYTES;
+  return isTooLarge ? 'tooLarge' : undefined;
+}
+
+function isSameValue(left, right) {
+  if (!isContainer(left) || !isContainer(right)) return left === right;
+  for (const key in left) {
+    if (!isSameValue(left[key], right[key])) return false;
+  }
+  return Object.keys(left).length === Object.keys(right).length;
+}
+
+function createFailure(fault) {
+  return { fault, reason: `${fault.field ?? 'record'}: ${FAULT_DESCRIPTIONS[fault.code](fault)}` };
 }
 
 /**
  * @param {string} collection
- * @returns {{ record: object } | { reason: string }} The record with its defaults, or the fault.
+ * @returns {{ record: object } | { fault: RecordFault, reason: string }} `record` has its defaults
+ *   and normalized values. It is `input` itself if that needed neither.
  */
 export function validateRecord(collection, input) {
-  if (!Object.hasOwn(RECORD_SCHEMAS, collection)) return { reason: 'collection: is unknown' };
-  const result = v.safeParse(RECORD_SCHEMAS[collection], input, { abortEarly: true });
-  if (!result.success) {
-    const [issue] = result.issues;
-    return { reason: `${v.getDotPath(issue) ?? 'record'}: ${describeIssue(issue)}` };
+  if (!Object.hasOwn(RECORD_SCHEMAS, collection)) {
+    return createFailure({ field: 'collection', code: 'unknown' });
   }
-  const reason = findUnstorableValue(result.output, 1) ?? findSizeViolation(result.output);
-  return reason ? { reason: `record: ${reason}` } : { record: result.output };
+  const { output, issues } = v.safeParse(RECORD_SCHEMAS[collection], input, PARSE_OPTIONS);
+  if (issues) return createFailure({ field: v.getDotPath(issues[0]), ...decodeIssue(issues[0]) });
+
+  const record = isSameValue(input, output) ? input : output;
+  const code = findUnstorableValue(record, 1) ?? findSizeViolation(record);
+  return code ? createFailure({ field: null, code }) : { record };
 }
 
 /**

@@ -4,14 +4,18 @@ export function groupBy(items, getKey) {
   const groups = new Map();
   for (const item of items) {
     const key = getKey(item);
-    if (groups.has(key)) groups.get(key).push(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
     else groups.set(key, [item]);
   }
   return groups;
 }
 
-export const indexBy = (items, getKey) =>
-  new Map(Array.from(items, (item) => [getKey(item), item]));
+export function indexBy(items, getKey) {
+  const itemsByKey = new Map();
+  for (const item of items) itemsByKey.set(getKey(item), item);
+  return itemsByKey;
+}
 
 export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 

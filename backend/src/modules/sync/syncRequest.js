@@ -1,5 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-import { MAX_SYNC_RECORDS, countRecords, indexBy, validateRecordSet } from '@plumjar/core';
+import { MAX_SYNC_RECORDS, countRecords, validateRecordSet } from '@plumjar/core';
 import * as v from 'valibot';
 import { HttpError } from '../../shared/HttpError.js';
 import { parseJsonBody } from '../../shared/parseJsonBody.js';
@@ -28,11 +27,9 @@ const syncRequestSchema = v.pipe(
 
 /** The valid records to which validation added no default and which it did not normalize. */
 function findUnchangedRecords(changes, records) {
-  const inputsById = indexBy(Object.values(changes).flat(), (input) => input?.id);
+  const inputs = new Set(Object.values(changes).flat());
   const validRecords = Object.values(records).flat();
-  return new Set(
-    validRecords.filter((record) => isDeepStrictEqual(record, inputsById.get(record.id))),
-  );
+  return new Set(validRecords.filter((record) => inputs.has(record)));
 }
 
 /**

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { playHaptic, showToast } from '../../../components';
 import { useOpenMainScreen } from '../../../hooks';
 import { useServices, useStores } from '../../../services/AppContext';
+import { getBackupErrorMessage } from '../services/backupErrorMessage';
 import { BACKUP_MIME_TYPES, readBackupFile } from '../services/backupFile';
 import { yieldToEventLoop } from '../services/yieldToEventLoop';
 import { useBackupHistory } from './useBackupHistory';
@@ -37,9 +38,9 @@ export function useRestore() {
 
   function showFailure(error, fallbackCode) {
     console.warn('Restore failed', error);
-    const { code, params } = error instanceof BackupError ? error : { code: fallbackCode };
+    const failure = error instanceof BackupError ? error : { code: fallbackCode };
     playHaptic('error');
-    setState({ step: 'failed', errorMessage: t(`backup.errors.${code}`, params) });
+    setState({ step: 'failed', errorMessage: getBackupErrorMessage(t, failure) });
   }
 
   async function restoreFromSource(readBackup) {

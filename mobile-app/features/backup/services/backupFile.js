@@ -8,7 +8,7 @@ import {
   toLocalDate,
   validateBackup,
 } from '@plumjar/core';
-import { JSONParser } from '@streamparser/json';
+import { ChunkedJsonParser } from './ChunkedJsonParser.js';
 
 /** Mail and cloud apps do not all label a .json file as JSON. */
 export const BACKUP_MIME_TYPES = ['application/json', 'application/octet-stream', 'text/plain'];
@@ -35,25 +35,27 @@ export async function writeBackupFile({ familyStore, files, now, onProgress }) {
   return fileExport;
 }
 
-async function parseJsonFile(file, onProgress) {
-  const parser = new JSONParser({ paths: ['$'] });
-  let document;
-  let parseError;
-  parser.onValue = ({ value }) => {
-    document = value;
-  };
-  parser.onError = (error) => {
-    parseError ??= error;
-  };
-
-  for (let offset = 0; offset < file.size; offset += BYTES_PER_READ) {
-    await onProgress(offset / file.size);
-    parser.write(await file.readBytes(offset, BYTES_PER_READ));
-    // The parser's TextDecoder throws a TypeError for bytes that are not UTF-8.
-    if (parseError) throw new BackupError(parseError instanceof TypeError ? 'notUtf8' : 'notJson');
+function decodeChunk(decoder, bytes) {
+  try {
+    return decoder.decode(bytes, { stream: true });
+  } catch {
+    throw new BackupError('notUtf8');
   }
-  if (document === undefined) throw new BackupError('truncated');
-  return document;
+}
+
+async function parseJsonFile(file, onProgress) {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parser = new ChunkedJsonParser();
+  try {
+    for (let offset = 0; offset < file.size; offset += BYTES_PER_READ) {
+      await onProgress(offset / file.size);
+      parser.appendText(decodeChunk(decoder, await file.readBytes(offset, BYTES_PER_READ)));
+    }
+    if (parser.isIncomplete) throw new BackupError('truncated');
+    return parser.buildDocument();
+  } catch (error) {
+    throw error instanceof SyntaxError ? new BackupError('notJson') : error;
+  }
 }
 
 /**

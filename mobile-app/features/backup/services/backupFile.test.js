@@ -48,6 +48,8 @@ const INVALID_CONTENTS = [
   ['a truncated file', backupText.slice(0, backupText.length / 2), 'truncated'],
   ['a CSV file', 'Member,Points\nLee,5', 'notJson'],
   ['text after the backup', `${backupText}{}`, 'notJson'],
+  ['a missing quote', backupText.replace('"name"', '"name'), 'notJson'],
+  ['a UTF-16 file', Buffer.from(`\uFEFF${backupText}`, 'utf16le'), 'notUtf8'],
   ['a Latin-1 file', Buffer.from('{"name":"Zoë Smith"}', 'latin1'), 'notUtf8'],
   ["another app's JSON", '{"tasks":[]}', 'otherApp'],
   ['JSON null', 'null', 'otherApp'],
@@ -68,7 +70,7 @@ test('an invalid record is named with its field', async () => {
   const [member] = document.records.members;
   const content = replaceFields({ records: { members: [member, { ...member, name: '' }] } });
   await assert.rejects(readContent(content), {
-    params: { collection: 'members', number: 2, reason: 'name: expected a non-empty string' },
+    params: { collection: 'members', number: 2, fault: { field: 'name', code: 'required' } },
   });
 });
 
