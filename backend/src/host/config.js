@@ -56,6 +56,7 @@ const settingsSchema = v.object(
       v.check(isAddressRange, 'expected IP addresses or CIDR ranges, such as 10.0.0.0/8'),
     ),
     RATE_LIMIT: v.optional(createIntegerSetting(1, 1e9)),
+    ACCOUNT_QUOTA_MB: v.optional(createIntegerSetting(1, 1e6)),
     DATABASE_POOL_SIZE: v.optional(createIntegerSetting(1, 100)),
     LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `expected ${LOG_LEVELS.join(', ')}`), 'info'),
   },
@@ -90,6 +91,7 @@ export function readConfig(environment) {
     corsOrigins: settings.CORS_ORIGINS,
     trustedProxies: settings.TRUSTED_PROXIES,
     rateLimit: settings.RATE_LIMIT,
+    quotaMegabytes: settings.ACCOUNT_QUOTA_MB,
     poolSize: settings.DATABASE_POOL_SIZE,
     logLevel: settings.LOG_LEVEL,
   };

@@ -19,6 +19,7 @@ import { registerRateLimit } from './rateLimit.js';
  * @property {number} [rateLimit] The most requests a minute from one account or client address.
  * @property {(string | RegExp)[]} [corsOrigins] Origins whose pages may call the server.
  * @property {string[]} [trustedProxies] Addresses or CIDR ranges that may set X-Forwarded-For.
+ * @property {number} [quotaMegabytes] The stored size from which an account's pushes are rejected.
  * @property {number} [poolSize] The most database connections.
  * @property {string} [logLevel]
  */
@@ -66,6 +67,7 @@ export async function createServer({
   rateLimit = 1200,
   corsOrigins = [],
   trustedProxies = [],
+  quotaMegabytes = 500,
   poolSize = 10,
   logLevel = 'warn',
 }) {
@@ -102,6 +104,6 @@ export async function createServer({
     return { status: 'ok' };
   });
   await server.register(authModule, { database, providers });
-  await server.register(syncModule, { database });
+  await server.register(syncModule, { database, quotaMegabytes });
   return server;
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { collectSubjectIds, flattenRecordSet, getSubjectId, mergeRecords } from '@plumjar/core';
+import {
+  collectSubjectIds,
+  flattenRecordSet,
+  getSubjectId,
+  mergeRecords,
+  sumBy,
+} from '@plumjar/core';
 import { appendCommit } from './historyRepository.js';
 import { findRelatedRecords, upsertRows } from './recordRepository.js';
 
@@ -10,6 +16,9 @@ import { findRelatedRecords, upsertRows } from './recordRepository.js';
  *   sender lacks: records that the server altered, and corrections.
  * @property {{ id: string | null, reason: string }[]} rejected
  */
+
+/** A commit's row and index entry, so that endless edits of one record also reach the quota. */
+const COMMIT_BYTES = 128;
 
 const toRow = ({ collection, record }) => ({
   id: record.id,
@@ -25,6 +34,22 @@ const toFragment = ({ collection, body }, sequence) => ({
   byteCount: Buffer.byteLength(body),
   lastSequence: sequence,
 });
+
+function countAddedBytes(stored, rows) {
+  const rowIds = new Set(rows.map(({ id }) => id));
+  const replacedRows = flattenRecordSet(stored)
+    .filter(({ record }) => rowIds.has(record.id))
+    .map(toRow);
+  const getByteCount = ({ body }) => Buffer.byteLength(body);
+  return COMMIT_BYTES + sumBy(rows, getByteCount) - sumBy(replacedRows, getByteCount);
+}
+
+/** All or none are stored, because a part of a subject would get a wrong correction. */
+export function rejectOverQuota(head, { records }) {
+  const reason = 'account: has reached its storage quota';
+  const rejected = flattenRecordSet(records).map(({ record }) => ({ id: record.id, reason }));
+  return { head, fragments: [], rejected };
+}
 
 /** What mergeRecords needs as `stored`. */
 function loadStoredRecords(connection, accountId, incoming) {
@@ -53,7 +78,7 @@ export async function pushRecords(connection, accountId, head, { records, unchan
 
   const newHead = { sequence: head.sequence + rows.length, commitId: randomUUID() };
   await upsertRows(connection, accountId, rows, head.sequence);
-  await appendCommit(connection, accountId, newHead);
+  await appendCommit(connection, accountId, newHead, countAddedBytes(stored, rows));
   const firstReplySequence = head.sequence + unchangedRows.length + 1;
   return {
     head: newHead,

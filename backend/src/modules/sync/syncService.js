@@ -4,7 +4,7 @@ import { createInvalidSessionError } from '../../shared/HttpError.js';
 import { isInitialCursor } from './cursor.js';
 import { findHistory, lockHistory } from './historyRepository.js';
 import { pullPage } from './pullPage.js';
-import { pushRecords } from './pushRecords.js';
+import { pushRecords, rejectOverQuota } from './pushRecords.js';
 
 /**
  * @typedef {object} SyncResult
@@ -21,7 +21,7 @@ function requireHistory(history) {
   return history;
 }
 
-async function applyPush(connection, accountId, request) {
+async function applyPush(connection, accountId, request, quotaBytes) {
   const { cursor, records } = request;
   // A pull needs no lock: every row up to a committed head is committed too.
   if (countRecords(records) === 0) {
@@ -30,14 +30,18 @@ async function applyPush(connection, accountId, request) {
   }
   return connection.runTransaction(async () => {
     const history = requireHistory(await lockHistory(connection, accountId, cursor));
-    return { history, push: await pushRecords(connection, accountId, history.head, request) };
+    const push =
+      history.storedBytes >= quotaBytes
+        ? rejectOverQuota(history.head, request)
+        : await pushRecords(connection, accountId, history.head, request);
+    return { history, push };
   });
 }
 
 /** @returns {Promise<SyncResult>} */
-export async function syncAccount(connection, accountId, request) {
+export async function syncAccount(connection, accountId, request, quotaBytes) {
   const { cursor } = request;
-  const { history, push } = await applyPush(connection, accountId, request);
+  const { history, push } = await applyPush(connection, accountId, request, quotaBytes);
   const isReset = !history.includesCursor && !isInitialCursor(cursor);
   const { fragments, sequence } = await pullPage(connection, accountId, {
     afterSequence: isReset ? 0 : cursor.sequence,

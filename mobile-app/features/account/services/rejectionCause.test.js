@@ -24,3 +24,7 @@ test('a changed member is a conflict', () => {
 test('a field that fails its schema is invalid', () => {
   assert.equal(getCause('tags', { ...tag, color: 'plum' }), 'invalid');
 });
+
+test('a reached quota means that the account is full', () => {
+  assert.equal(getRejectionCause('account: has reached its storage quota'), 'accountFull');
+});
