@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionHeading, Button, EmptyState, Screen, SegmentedControl } from '../../../components';
+import { AppText, Button, EmptyState, Screen, SegmentedControl } from '../../../components';
 import { useActiveMember, usePagedQuery, useToday } from '../../../hooks';
 import { MemberBar } from '../../members';
 import SpecialPlanLink from '../components/SpecialPlanLink';
@@ -17,19 +17,13 @@ export default function SpecialPlansScreen({ navigation }) {
   const filter = { memberId: useActiveMember().id, today: useToday(), status };
   const { page, loadMore } = usePagedQuery(getSpecialPlanPage, filter, PAGE_SIZE);
 
-  function handleAdd() {
-    setStatus('active');
-    navigation.navigate('NewSpecialPlan');
-  }
+  const handleAdd = () => navigation.navigate('NewSpecialPlan');
 
   return (
     <Screen header={<MemberBar />}>
-      <ActionHeading
-        title={t('routes.SpecialPlans')}
-        actionIcon={Plus}
-        actionLabel={t('common.add')}
-        onAction={handleAdd}
-      />
+      <AppText role="heading" variant="title">
+        {t('routes.SpecialPlans')}
+      </AppText>
       <SegmentedControl
         optionRole="tab"
         options={SPECIAL_PLAN_STATUSES.map((value) => ({
@@ -45,6 +39,14 @@ export default function SpecialPlansScreen({ navigation }) {
         </SpecialPlanLink>
       ))}
       {page.hasMore && <Button variant="text" label={t('common.showMore')} onPress={loadMore} />}
+      {status === 'active' && page.views.length > 0 && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('specialPlans.newTitle')}
+          onPress={handleAdd}
+        />
+      )}
       {page.views.length === 0 && (
         <EmptyState
           icon={Target}
