@@ -11,7 +11,7 @@ import EmptyState from './EmptyState';
  * @param {string} [props.message]
  * @param {() => void} [props.onRetry]
  */
-export default function ErrorView({ title, message, onRetry, children }) {
+export default function ErrorView({ title, message, onRetry }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -24,8 +24,6 @@ export default function ErrorView({ title, message, onRetry, children }) {
       actionLabel={t('common.retry')}
       onAction={onRetry}
       style={{ backgroundColor: colors.page }}
-    >
-      {children}
-    </EmptyState>
+    />
   );
 }

@@ -12,19 +12,9 @@ import TitleBar from '../layout/TitleBar';
  * @param {string} props.title
  * @param {() => Promise<void>} props.onSave Save is busy until the promise settles.
  * @param {string} [props.saveLabel]
- * @param {() => void} [props.onClose] Replaces going back.
- * @param {React.ReactNode} [props.trailing] The action at the end of the title bar.
  * @param {React.Ref} [props.scrollRef]
  */
-export default function EditorScreen({
-  title,
-  onSave,
-  saveLabel,
-  onClose,
-  trailing,
-  scrollRef,
-  children,
-}) {
+export default function EditorScreen({ title, onSave, saveLabel, scrollRef, children }) {
   const { t } = useTranslation();
   const [handleSave, isSaving] = useBusyHandler(onSave);
 
@@ -32,9 +22,7 @@ export default function EditorScreen({
     <KeyboardSafeView>
       <Screen
         scrollRef={scrollRef}
-        header={
-          <TitleBar title={title} leading="close" onLeadingPress={onClose} trailing={trailing} />
-        }
+        header={<TitleBar title={title} leading="close" />}
         footer={
           <Button
             size="large"

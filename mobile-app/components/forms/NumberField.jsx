@@ -1,17 +1,11 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import IconButton from '../controls/IconButton';
 import { announce } from '../feedback/announce';
 import { stepInteger } from './stepInteger';
 import TextField from './TextField';
-
-// The number pads of iOS and of mobile browsers have no minus key.
-const SIGNED_KEYBOARD_TYPE = Platform.select({
-  ios: 'numbers-and-punctuation',
-  android: 'numeric',
-});
 
 /**
  * An integer input between − and + buttons. Other props go to TextField.
@@ -20,9 +14,8 @@ const SIGNED_KEYBOARD_TYPE = Platform.select({
  * @param {string} props.label
  * @param {string} props.value The text as typed. The form's schema parses and validates it.
  * @param {(text: string) => void} props.onChange
- * @param {number} [props.min] Limits only the buttons. A negative `min` makes the field signed.
+ * @param {number} [props.min] Limits only the buttons.
  * @param {number} [props.max] Limits only the buttons.
- * @param {number} [props.step]
  */
 export default function NumberField({
   label,
@@ -30,14 +23,13 @@ export default function NumberField({
   onChange,
   min = 0,
   max = Number.MAX_SAFE_INTEGER,
-  step = 1,
   ...fieldProps
 }) {
   const { t } = useTranslation();
   const text = String(value ?? '');
 
-  function applyStep(signedStep) {
-    const steppedText = stepInteger(text, { step: signedStep, min, max });
+  function applyStep(step) {
+    const steppedText = stepInteger(text, { step, min, max });
     onChange(steppedText);
     announce(steppedText);
   }
@@ -47,7 +39,7 @@ export default function NumberField({
       label={label}
       value={text}
       onChange={onChange}
-      keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : 'number-pad'}
+      keyboardType="number-pad"
       autoCorrect={false}
       selectTextOnFocus
       inputStyle={styles.input}
@@ -58,7 +50,7 @@ export default function NumberField({
           accessibilityHint={label}
           variant="plain"
           haptic="selection"
-          onPress={() => applyStep(-step)}
+          onPress={() => applyStep(-1)}
         />
       }
       trailing={
@@ -68,7 +60,7 @@ export default function NumberField({
           accessibilityHint={label}
           variant="plain"
           haptic="selection"
-          onPress={() => applyStep(step)}
+          onPress={() => applyStep(1)}
         />
       }
       {...fieldProps}

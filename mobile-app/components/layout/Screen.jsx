@@ -17,7 +17,6 @@ const SCROLL_VIEW_TAB_INDEX = Platform.select({ web: 0 });
  * @param {boolean} [props.isPadded] Set to false for content that reaches the side edges.
  * @param {boolean} [props.isWide] Uses the whole width of a tablet.
  * @param {boolean} [props.hasTabBar] Lets the content scroll clear of the floating tab bar.
- * @param {boolean} [props.hasTopInset] Set to false below a navigator's header.
  * @param {React.Ref} [props.scrollRef]
  */
 export default function Screen({
@@ -27,7 +26,6 @@ export default function Screen({
   isPadded = true,
   isWide = false,
   hasTabBar = false,
-  hasTopInset = true,
   scrollRef,
   contentStyle,
   children,
@@ -44,7 +42,7 @@ export default function Screen({
         styles.fill,
         {
           backgroundColor: colors.page,
-          paddingTop: hasTopInset ? insets.top : 0,
+          paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },

@@ -12,22 +12,18 @@ import AppText from '../text/AppText';
 
 const NAVIGATION_ICONS = { back: ChevronLeft, close: X, menu: Menu };
 
-function NavigationButton({ type, onPress }) {
+function NavigationButton({ type }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
 
-  function handleDefaultPress() {
+  function handlePress() {
     if (type === 'menu') navigation.dispatch(DrawerActions.openDrawer());
     else goBack();
   }
 
   return (
-    <IconButton
-      icon={NAVIGATION_ICONS[type]}
-      label={t(`common.${type}`)}
-      onPress={onPress ?? handleDefaultPress}
-    />
+    <IconButton icon={NAVIGATION_ICONS[type]} label={t(`common.${type}`)} onPress={handlePress} />
   );
 }
 
@@ -37,25 +33,17 @@ function NavigationButton({ type, onPress }) {
  * @param {object} props
  * @param {string} props.title
  * @param {string} [props.subtitle]
- * @param {'back'|'close'|'menu'|'none'} [props.leading]
- * @param {() => void} [props.onLeadingPress] Replaces going back or opening the drawer.
+ * @param {'back'|'close'|'menu'} [props.leading]
  * @param {React.ReactNode} [props.trailing] Usually an IconButton.
  * @param {boolean} [props.isLarge] A large, left-aligned title instead of a centred one.
  */
-export default function TitleBar({
-  title,
-  subtitle,
-  leading = 'back',
-  onLeadingPress,
-  trailing,
-  isLarge = false,
-}) {
+export default function TitleBar({ title, subtitle, leading = 'back', trailing, isLarge = false }) {
   const { isCompact } = useLayout();
 
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
-        {leading !== 'none' && <NavigationButton type={leading} onPress={onLeadingPress} />}
+        <NavigationButton type={leading} />
       </View>
       <View style={styles.titles}>
         <AppText

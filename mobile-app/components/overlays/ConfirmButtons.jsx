@@ -12,7 +12,6 @@ export default function ConfirmButtons({
   cancelLabel,
   isBusy = false,
   isDestructive = false,
-  isConfirmDisabled = false,
 }) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
@@ -34,7 +33,6 @@ export default function ConfirmButtons({
         label={confirmLabel ?? t('common.confirm')}
         haptic={isDestructive ? 'warning' : 'medium'}
         isBusy={isBusy}
-        isDisabled={isConfirmDisabled}
         onPress={onConfirm}
         style={buttonStyle}
       />

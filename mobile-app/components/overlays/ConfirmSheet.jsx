@@ -19,7 +19,6 @@ import Sheet from './Sheet';
  * @param {string} [props.confirmLabel]
  * @param {string} [props.cancelLabel]
  * @param {boolean} [props.isDestructive]
- * @param {boolean} [props.isConfirmDisabled]
  */
 export default function ConfirmSheet({
   isOpen,
@@ -32,7 +31,6 @@ export default function ConfirmSheet({
   emoji,
   confirmLabel,
   cancelLabel,
-  isConfirmDisabled = false,
   children,
 }) {
   const [handleConfirm, isBusy] = useBusyHandler(onConfirm);
@@ -52,7 +50,6 @@ export default function ConfirmSheet({
         cancelLabel={cancelLabel}
         isBusy={isBusy}
         isDestructive={isDestructive}
-        isConfirmDisabled={isConfirmDisabled}
         onConfirm={handleConfirm}
         onCancel={onClose}
       />
