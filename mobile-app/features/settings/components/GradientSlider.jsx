@@ -47,7 +47,7 @@ export default function GradientSlider({ label, value, max, onChange, trackColor
           }
           onKeyDown={({ nativeEvent }) => applyStep(STEPS_BY_KEY[nativeEvent.key])}
           onLayout={({ nativeEvent }) => setTravelWidth(nativeEvent.layout.width - THUMB_SIZE)}
-          style={styles.slider}
+          style={[styles.slider, travelWidth === 0 && styles.unmeasured]}
         >
           <LinearGradient colors={trackColors} start={[0, 0]} end={[1, 0]} style={styles.track} />
           <View
@@ -69,6 +69,8 @@ export default function GradientSlider({ label, value, max, onChange, trackColor
 
 const styles = StyleSheet.create({
   slider: { height: SIZES.touchTarget, justifyContent: 'center', borderRadius: RADII.pill },
+  // Until the width is known, a touch position cannot be converted to a value.
+  unmeasured: { pointerEvents: 'none' },
   track: { height: 20, borderRadius: 10 },
   thumb: {
     position: 'absolute',
