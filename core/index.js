@@ -31,6 +31,7 @@ export * from './plans/planQueries.js';
 export * from './plans/planTally.js';
 export * from './plans/planToggle.js';
 export * from './plans/planView.js';
+export * from './plans/seriesExtension.js';
 export * from './plans/seriesQueries.js';
 export * from './plans/statusActions.js';
 export * from './plans/suggestReminderTime.js';

@@ -93,7 +93,7 @@ test('the board extends every ending series at once', async ({ app }) => {
   const { family } = createFamily({ repeat: THREE_DAY_REPEAT });
   family.addPlans({ title: 'Reading', repeat: THREE_DAY_REPEAT });
   await app.open('/week', { family });
-  await app.pressButton('2 repeats end soon. Extend them?');
+  await app.pressButton('2 repeats are ending. Extend them?');
   await app.pressButton('Extend all');
   await expect(app.getText('Extended 2 repeats')).toBeVisible();
 

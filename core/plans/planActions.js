@@ -1,19 +1,19 @@
-import { Refusal, parseDraft, requireRecord } from '../actions/Refusal.js';
+import { Refusal, parseDraft } from '../actions/Refusal.js';
 import { getMonthKey } from '../dates/localDate.js';
 import { dateField } from '../records/fields.js';
 import { concatRecordSets } from '../records/recordSet.js';
 import { createRecord, reviseIfChanged, reviseRecord } from '../records/revisions.js';
-import { listMemberRules } from '../repeats/repeatDraft.js';
-import { pickPlanContent, planDraftSchema } from './planDraft.js';
+import { hasSamePattern, listMemberRules } from '../repeats/repeatDraft.js';
+import { findPlanDraft, pickPlanContent, planDraftSchema } from './planDraft.js';
 import { requirePlanView } from './planQueries.js';
-import { convertToSeries, createSeries, reviseSeries, truncateSeries } from './seriesChanges.js';
 import {
-  findAttachedSeries,
-  getExtensionRule,
-  getOccurrenceDate,
-  canExtendSeries,
-  isScheduledDate,
-} from './seriesQueries.js';
+  convertToSeries,
+  createSeries,
+  reviseSeries,
+  reviseSeriesContent,
+  truncateSeries,
+} from './seriesChanges.js';
+import { findAttachedSeries, getOccurrenceDate, isScheduledDate } from './seriesQueries.js';
 
 /** A moved occurrence keeps its id and home month, and is detached from its series. */
 function reviseOnePlan(plan, fields, context) {
@@ -65,7 +65,11 @@ export function updatePlan(snapshot, { planRef, draft, scope = 'one' }, context)
   }
   if (scope === 'one') return reviseOnePlan(plan, { ...content, date: rule.startDate }, context);
   const revision = { series, rule, content, fromDate: plan.date, editedPlanId: plan.id };
-  return reviseSeries(snapshot, revision, context);
+  const storedRepeat = findPlanDraft(snapshot, { planRef }).repeat;
+  const keepsSchedule = rule.startDate === plan.date && hasSamePattern(storedRepeat, draft.repeat);
+  return keepsSchedule
+    ? reviseSeriesContent(snapshot, revision, context)
+    : reviseSeries(snapshot, revision, context);
 }
 
 /** An occurrence that returns to its scheduled date rejoins its series, so a move can be undone. */
@@ -88,18 +92,4 @@ export function deletePlan(snapshot, { planRef, scope = 'one' }, context) {
   const series = scope === 'future' ? findAttachedSeries(snapshot, plan) : null;
   if (!series) return deletion;
   return concatRecordSets([deletion, truncateSeries(snapshot, series, plan, context)]);
-}
-
-/** Extends those of `seriesIds` that are in their last week, so a second press changes nothing. */
-export function extendSeries(snapshot, { seriesIds }, context) {
-  return concatRecordSets(
-    seriesIds
-      .map((id) => requireRecord(snapshot, 'series', { id }))
-      .filter((series) => canExtendSeries(series, context.today))
-      .map((series) => {
-        const rule = getExtensionRule(series, context.today);
-        const content = pickPlanContent(series);
-        return reviseSeries(snapshot, { series, rule, content, fromDate: rule.startDate }, context);
-      }),
-  );
 }

@@ -180,27 +180,34 @@ test("turns stay fixed when one member's series is edited from a later day", () 
   assert.deepEqual(listDays(family, mia.id), [12, 14, 16, 18]);
 });
 
-test('a series is offered for extension only in its last week', () => {
+test('changing the points from a day before a change of pattern moves no plan', () => {
   const family = new TestFamily();
-  family.addPlans({ repeat: { kind: 'daily', endDate: '2027-01-31' } });
-  const countEnding = (today) =>
-    core.listEndingSeries(family.snapshot, { memberId: family.memberId, today }).length;
-  assert.deepEqual(['2027-01-24', '2027-01-25', '2027-01-31'].map(countEnding), [0, 1, 1]);
+  const plans = family.addPlans({
+    repeat: { kind: 'weekdays', weekdays: [1], endDate: '2027-01-31' },
+  });
+  family.editPlan(plans[2], { repeat: { weekdays: [2] } }, 'future');
+  family.editPlan(plans[0], { points: 8 }, 'future');
+  assert.deepEqual(describePlans(family), [
+    '01-11 8 pending',
+    '01-18 8 pending',
+    '01-26 8 pending',
+  ]);
 });
 
-test('extending twice adds four weeks once', () => {
-  const family = new TestFamily();
-  const [{ seriesId }] = family.addPlans({ repeat: DAILY_11_TO_15 });
-  family.runAction(core.extendSeries, { seriesIds: [seriesId] });
-  family.runAction(core.extendSeries, { seriesIds: [seriesId] });
-  assert.equal(family.listPlanViews().length, 5 + 28);
-});
-
-test('a series that was cut short is not offered for extension', () => {
+test('a new interval counts from the edited day', () => {
   const family = new TestFamily();
   const plans = family.addPlans({ repeat: DAILY_11_TO_15 });
-  family.runAction(core.deletePlan, { planRef: plans[2], scope: 'future' });
-  assert.deepEqual(core.listEndingSeries(family.snapshot, family), []);
+  family.editPlan(plans[1], { repeat: { interval: '2' } }, 'future');
+  assert.deepEqual(listDays(family), [11, 12, 14]);
+});
+
+test('a later start date shifts a series that has an interval', () => {
+  const family = new TestFamily();
+  const [planRef] = family.addPlans({ repeat: { ...DAILY_11_TO_15, interval: '2' } });
+  const draft = core.findPlanDraft(family.snapshot, { planRef, weekStart: 1 });
+  const repeat = core.moveRepeatStart(draft.repeat, '2027-01-12', { isEndDateFixed: false });
+  family.editPlan(planRef, { repeat }, 'future');
+  assert.deepEqual(listDays(family), [12, 14]);
 });
 
 test('editing a series keeps a moved occurrence that has started a series of its own', () => {

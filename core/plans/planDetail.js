@@ -2,7 +2,8 @@ import { addDays } from '../dates/localDate.js';
 import { findMember } from '../members/memberQueries.js';
 import { listSubjectEntries } from '../points/ledgerQueries.js';
 import { findPlanView } from './planQueries.js';
-import { canExtendSeries, findAttachedSeries } from './seriesQueries.js';
+import { canExtendSeries } from './seriesExtension.js';
+import { findAttachedSeries } from './seriesQueries.js';
 
 /**
  * @returns {null | { planView: object, member: object, series: object | null, canExtend: boolean,
@@ -18,7 +19,7 @@ export function findPlanDetail(snapshot, { planRef, today }) {
     planView,
     member: findMember(snapshot, plan.memberId),
     series,
-    canExtend: series !== null && canExtendSeries(series, today),
+    canExtend: series !== null && canExtendSeries(snapshot, series, today),
     postponedDate: addDays(plan.date > today ? plan.date : today, 1),
     entries: listSubjectEntries(snapshot, planRef),
   };

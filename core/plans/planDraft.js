@@ -8,7 +8,7 @@ import {
   memberIdsField,
 } from '../records/fields.js';
 import { TURN_UNITS, planContentFields } from '../records/schemas.js';
-import { createRepeatDraft, repeatDraftSchema } from '../repeats/repeatDraft.js';
+import { createRepeatDraft, hasSamePattern, repeatDraftSchema } from '../repeats/repeatDraft.js';
 import { findPlanView } from './planQueries.js';
 import { findAttachedSeries } from './seriesQueries.js';
 
@@ -81,7 +81,8 @@ export function findPlanDraft(snapshot, { planRef, weekStart, region }) {
     ...draft.repeat,
     ...rule,
     interval: String(rule.interval ?? 1),
-    anchorDate: rule.anchorDate ?? rule.startDate,
+    // An interval counts from the start date that the form shows. Turns keep their shared anchor.
+    anchorDate: rule.turn ? (rule.anchorDate ?? rule.startDate) : plan.date,
     weekStart: rule.weekStart ?? 1,
     startDate: plan.date,
     endDate: [plan.date, rule.endDate].sort().at(-1),
@@ -96,15 +97,5 @@ export function findPlanDraft(snapshot, { planRef, weekStart, region }) {
  */
 export function listEditScopes(initialDraft, draft) {
   if (initialDraft.repeat.kind === 'none') return ['one'];
-  const describePattern = ({ kind, weekdays, monthDays, includesLastDay, interval, endDate }) =>
-    JSON.stringify([
-      kind,
-      [...weekdays].sort(),
-      [...monthDays].sort(),
-      includesLastDay,
-      interval,
-      endDate,
-    ]);
-  const hasSamePattern = describePattern(initialDraft.repeat) === describePattern(draft.repeat);
-  return hasSamePattern ? ['one', 'future'] : ['future'];
+  return hasSamePattern(initialDraft.repeat, draft.repeat) ? ['one', 'future'] : ['future'];
 }

@@ -70,6 +70,25 @@ export function reviseSeries(snapshot, { series, rule, content, fromDate, edited
   };
 }
 
+/**
+ * Like reviseSeries, but adds and drops no day. A series stores only its latest rule, which may not
+ * describe the days from before a change of pattern or a late extension.
+ */
+export function reviseSeriesContent(
+  snapshot,
+  { series, content, fromDate, editedPlanId },
+  context,
+) {
+  const takesContent = ({ plan, status }) =>
+    plan.id === editedPlanId || (!plan.detached && !plan.deleted && status === 'pending');
+  return {
+    series: reviseIfChanged(series, content, context),
+    plans: listOccurrences(snapshot, series, fromDate)
+      .filter(takesContent)
+      .flatMap(({ plan }) => reviseIfChanged(plan, content, context)),
+  };
+}
+
 /** Ends the rule before `plan` and drops the later occurrences. `plan` itself is not changed. */
 export function truncateSeries(snapshot, series, plan, context) {
   const endDate = [series.rule.startDate, addDays(plan.date, -1)].sort().at(-1);

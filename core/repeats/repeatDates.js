@@ -27,6 +27,13 @@ import { LIMITS } from '../records/fields.js';
 
 const getAnchorDate = (rule) => rule.anchorDate ?? rule.startDate;
 
+/** The same rule from another date on. Its intervals and turns keep their phase. */
+export const startRuleOn = (rule, startDate) => ({
+  ...rule,
+  anchorDate: getAnchorDate(rule),
+  startDate,
+});
+
 const getWeekIndex = (rule, date) =>
   countWeeksBetween(getAnchorDate(rule), date, rule.weekStart ?? 1);
 

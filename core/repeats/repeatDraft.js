@@ -78,17 +78,27 @@ function applyDefaultEndDate(repeat, { isEndDateFixed }) {
   return { ...repeat, endDate: getDefaultEndDate(repeat.kind, repeat.startDate) };
 }
 
-/** The default days follow `startDate` only while the draft is of a single plan. */
+/** A single plan's default days follow `startDate`, and so does an anchor that no turns share. */
 export function moveRepeatStart(repeat, startDate, { isEndDateFixed }) {
   const isSinglePlan = repeat.kind === 'none' && !repeat.anchorDate;
   const days = isSinglePlan && isValidDate(startDate) ? getDefaultDays(startDate) : {};
-  return applyDefaultEndDate({ ...repeat, ...days, startDate }, { isEndDateFixed });
+  const anchor =
+    repeat.anchorDate && !repeat.turn && isValidDate(startDate) ? { anchorDate: startDate } : {};
+  return applyDefaultEndDate({ ...repeat, ...days, ...anchor, startDate }, { isEndDateFixed });
 }
 
 /** Resets the interval, whose unit depends on `kind`. */
 export function changeRepeatKind(repeat, kind, { isEndDateFixed }) {
   return applyDefaultEndDate({ ...repeat, kind, interval: '1' }, { isEndDateFixed });
 }
+
+function serializePattern({ kind, weekdays, monthDays, includesLastDay, interval, endDate }) {
+  const days = [[...weekdays].sort(), [...monthDays].sort(), Boolean(includesLastDay)];
+  return JSON.stringify([kind, days, interval, endDate]);
+}
+
+/** Whether two repeat drafts differ in no editable field but `startDate`. */
+export const hasSamePattern = (left, right) => serializePattern(left) === serializePattern(right);
 
 /**
  * One rule for each member. Turns share an anchor, so each series can be edited separately.

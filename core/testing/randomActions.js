@@ -167,6 +167,12 @@ const STEP_TYPES = {
     listOccurrences,
     ({ seriesId }) => ({ seriesIds: [seriesId] }),
   ],
+  declineExtension: [
+    1,
+    core.declineExtension,
+    listOccurrences,
+    ({ seriesId }) => ({ seriesIds: [seriesId] }),
+  ],
   deletePlan: [
     2,
     core.deletePlan,

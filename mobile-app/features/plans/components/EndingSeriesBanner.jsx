@@ -1,10 +1,10 @@
-import { listEndingSeries } from '@plumjar/core';
+import { declineExtension, listEndingSeries } from '@plumjar/core';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, ListRow, Sheet } from '../../../components';
-import { useFamilyQuery, useToday } from '../../../hooks';
+import { useDispatchAction, useFamilyQuery, useToday } from '../../../hooks';
 import { useExtendSeries } from '../hooks/useExtendSeries';
 import { usePlanDateFormat } from '../hooks/usePlanDateFormat';
 
@@ -12,7 +12,9 @@ function ExtensionPrompt({ endingSeries, style }) {
   const { t } = useTranslation();
   const formatPlanDate = usePlanDateFormat();
   const requestExtension = useExtendSeries();
+  const dispatchAction = useDispatchAction();
   const [isOpen, setIsOpen] = useState(false);
+  const seriesIds = endingSeries.map(({ series }) => series.id);
 
   return (
     <View style={style}>
@@ -23,11 +25,11 @@ function ExtensionPrompt({ endingSeries, style }) {
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('plans.extension.title')}>
         <View>
-          {endingSeries.map(({ id, title, emoji, rule }) => (
+          {endingSeries.map(({ series: { id, title, emoji }, lastDate }) => (
             <ListRow
               key={id}
               title={emoji ? `${emoji} ${title}` : title}
-              subtitle={t('plans.extension.endDate', { date: formatPlanDate(rule.endDate) })}
+              subtitle={t('plans.extension.lastDate', { date: formatPlanDate(lastDate) })}
               trailing={
                 <Button
                   variant="secondary"
@@ -43,9 +45,14 @@ function ExtensionPrompt({ endingSeries, style }) {
           <Button
             size="large"
             label={t('plans.extension.extendAll')}
-            onPress={() => requestExtension(endingSeries.map(({ id }) => id))}
+            onPress={() => requestExtension(seriesIds)}
           />
         )}
+        <Button
+          variant="text"
+          label={t('plans.extension.decline', { count: endingSeries.length })}
+          onPress={() => dispatchAction(declineExtension, { seriesIds })}
+        />
       </Sheet>
     </View>
   );

@@ -41,6 +41,12 @@ export function usePlanActions(detail) {
   const showUndoToast = (message, onAction) =>
     showToast({ message, actionLabel: t('common.undo'), onAction });
 
+  /** An occurrence that its rule has dropped exists only while it is finished. */
+  const handleReopen = () =>
+    plan.droppedByRule
+      ? dispatchAndClose(reopenPlan, { planRef })
+      : dispatchAction(reopenPlan, { planRef });
+
   const handleUnskip = () => dispatchAction(setPlanSkipped, { planRef, isSkipped: false });
 
   async function handleSkip() {
@@ -66,12 +72,12 @@ export function usePlanActions(detail) {
 
   return {
     handleComplete: () => dispatchAndClose(completePlan, { planRef }),
-    handleReopen: () => dispatchAction(reopenPlan, { planRef }),
     handleMarkNotDone: () => dispatchAndClose(markPlanNotDone, { planRef }),
     handleApprove: () => dispatchAndClose(approvePlans, { planRefs: [planRef] }),
     handleDecline: () => dispatchAndClose(declinePlans, { planRefs: [planRef] }),
     // A changed rule can drop this occurrence, so the editor must not return to its detail.
     handleEdit: () => navigation.replace('EditPlan', planRef),
+    handleReopen,
     handleSkip,
     handleUnskip,
     handlePostpone,

@@ -35,7 +35,8 @@ export function useRepeatFormat() {
   /** "Every 2 weeks · Mon, Wed". */
   function formatRule(rule) {
     const dayNames = listDayNames(rule).join(t('plans.listSeparator'));
-    return [formatFrequency(rule), dayNames].filter(Boolean).join(' · ');
+    const turnText = rule.turn && t(`plans.turns.descriptions.${rule.turn.unit}`);
+    return [formatFrequency(rule), dayNames, turnText].filter(Boolean).join(' · ');
   }
 
   return { formatFrequency, formatRule };
