@@ -1,6 +1,7 @@
 // What the index knows about a shard without loading it. Derived in the same write as the shard.
 import { getMonthKey } from '../dates/localDate.js';
 import { listShardPlanViews } from '../plans/planView.js';
+import { getBuiltInTagFlag } from '../tags/builtInTags.js';
 import { sumBy } from '../utils/collections.js';
 import { listRecords } from './shard.js';
 
@@ -13,6 +14,7 @@ import { listRecords } from './shard.js';
  * @property {number} waitingCount Plans that wait for a parent's approval.
  * @property {string} [lastReminderDate] The last date with a pending plan that has reminders.
  * @property {Record<string, number>} redeemedCounts Active redemptions by gift id; 0 if cancelled.
+ * @property {number} [tagFlags] The built-in tags that its plans and special plans use, if any.
  * @property {number} unsentCount
  * @property {number} rejectedCount
  */
@@ -58,6 +60,14 @@ function findLastReminderDate(planViews) {
     .at(-1);
 }
 
+function combineTagFlags(shard, planViews) {
+  const taggedRecords = [
+    ...planViews.map(({ plan }) => plan),
+    ...listRecords(shard, 'specialPlans').filter(({ deleted }) => !deleted),
+  ];
+  return taggedRecords.reduce((flags, { tagId }) => flags | getBuiltInTagFlag(tagId), 0);
+}
+
 /** @returns {ShardSummary} */
 export function summarizeShard(shard) {
   const planViews = listShardPlanViews(shard);
@@ -70,6 +80,7 @@ export function summarizeShard(shard) {
     waitingCount: planViews.filter(({ isWaiting }) => isWaiting).length,
     lastReminderDate: findLastReminderDate(planViews),
     redeemedCounts: countRedemptionsByGift(listRecords(shard, 'redemptions')),
+    tagFlags: combineTagFlags(shard, planViews) || undefined,
     unsentCount: shard.unsentIds.size,
     rejectedCount: shard.rejections.size,
   };

@@ -3,6 +3,7 @@
 import { compareByOrder, compareStrings } from '../records/ordering.js';
 import { findLiveRecord, getFamilyCollection } from '../snapshot/readSnapshot.js';
 import { groupBy, memoizeByIdentity } from '../utils/collections.js';
+import { BUILT_IN_TAG_TIMESTAMP, getBuiltInTagFlag } from './builtInTags.js';
 
 /**
  * @typedef {object} TagNode
@@ -44,8 +45,22 @@ const buildTagNodes = memoizeByIdentity((tagsById) => {
   return listSubtree(null, []);
 });
 
+/**
+ * Whether `tag` is a built-in tag that nobody has edited and nothing uses, as after a template's
+ * undo. It is hidden rather than deleted, since a tombstone would untag another device's plans.
+ */
+function isUnusedBuiltInTag(snapshot, tag, nodes) {
+  const flag = getBuiltInTagFlag(tag.id);
+  if (flag === 0 || tag.updatedAt !== BUILT_IN_TAG_TIMESTAMP) return false;
+  const hasPlans = Object.values(snapshot.summaries).some(({ tagFlags = 0 }) => tagFlags & flag);
+  return !hasPlans && nodes.every(({ parentId }) => parentId !== tag.id);
+}
+
 /** @returns {TagNode[]} Depth first, in display order. */
-export const listTagNodes = (snapshot) => buildTagNodes(getFamilyCollection(snapshot, 'tags'));
+export function listTagNodes(snapshot) {
+  const nodes = buildTagNodes(getFamilyCollection(snapshot, 'tags'));
+  return nodes.filter(({ tag }) => !isUnusedBuiltInTag(snapshot, tag, nodes));
+}
 
 /** Null for an unset or deleted tag, which leaves its plans untagged. */
 export const findTag = (snapshot, tagId) => findLiveRecord(snapshot, 'tags', { id: tagId });

@@ -11,20 +11,20 @@ import { concatRecordSets } from '../records/recordSet.js';
 import { deleteRecord, reviseIfChanged, reviseRecord } from '../records/revisions.js';
 import { findLiveRecord, findRecord, listMemberShards } from '../snapshot/readSnapshot.js';
 import { listRecords } from '../snapshot/shard.js';
+import { isBuiltInTag } from '../tags/builtInTags.js';
 import { findTag } from '../tags/tagTree.js';
 import { groupBy, indexBy } from '../utils/collections.js';
-import { isBuiltInTag } from './templateTags.js';
 
 /** @typedef {{ planRefs: object[], giftIds: string[], tagIds: string[] }} AppliedRefs */
 
 /**
- * Omits the built-in tags: another device may have given its own plans the same tag.
+ * Omits the built-in tags, which another device may be using. listTagNodes() hides an unused one.
  * @param {import('../records/recordSet.js').RecordSet} changes The result of applyTemplate.
  * @returns {AppliedRefs}
  */
 export function getAppliedRefs({ plans, gifts = [], tags = [] }) {
   return {
-    planRefs: plans.map(getPlanRef),
+    planRefs: plans.filter(({ deleted }) => !deleted).map(getPlanRef),
     giftIds: gifts.map(({ id }) => id),
     tagIds: tags.filter((tag) => !isBuiltInTag(tag)).map(({ id }) => id),
   };

@@ -4,6 +4,7 @@ import { Refusal, parseDraft } from '../actions/Refusal.js';
 import { addDays } from '../dates/localDate.js';
 import { createGifts } from '../gifts/giftActions.js';
 import { listGifts } from '../gifts/giftQueries.js';
+import { listDuplicatePlans, suppressDuplicatePlans } from '../plans/duplicatePlans.js';
 import { createPlans } from '../plans/planActions.js';
 import { pickPlanContent } from '../plans/planDraft.js';
 import { dateField, flagField, memberIdsField } from '../records/fields.js';
@@ -88,7 +89,36 @@ export function previewTemplate(snapshot, application) {
 }
 
 /**
- * An item whose repeat matches no day from this start date is left out.
+ * The number of previewed plans that the members already have. Unlike previewTemplate(), it reads
+ * month shards.
+ * @param {TemplateApplication} application
+ */
+export function countDuplicateTemplatePlans(snapshot, application) {
+  const { success, output: values } = v.safeParse(
+    templateApplicationDraftSchema,
+    application.draft,
+  );
+  if (!success) return 0;
+  const candidates = scheduleItems(application, values.startDate).flatMap(({ item, dates }) =>
+    values.memberIds.flatMap((memberId) => dates.map((date) => ({ ...item, memberId, date }))),
+  );
+  return listDuplicatePlans(snapshot, candidates).length;
+}
+
+/** Keeps a duplicate's tombstone only in a series that also has new plans. */
+function omitDuplicates(snapshot, { plans, series = [] }) {
+  const getGroupId = (plan) => plan.seriesId ?? plan.id;
+  const checkedPlans = suppressDuplicatePlans(snapshot, plans);
+  const liveGroupIds = new Set(checkedPlans.filter(({ deleted }) => !deleted).map(getGroupId));
+  if (liveGroupIds.size === 0) throw new Refusal('templateAlreadyApplied');
+  return {
+    series: series.filter(({ id }) => liveGroupIds.has(id)),
+    plans: checkedPlans.filter((plan) => liveGroupIds.has(getGroupId(plan))),
+  };
+}
+
+/**
+ * Leaves out the plans that a member already has, and an item whose repeat matches no day.
  * @param {TemplateApplication} application
  */
 export function applyTemplate(snapshot, application, context) {
@@ -116,5 +146,8 @@ export function applyTemplate(snapshot, application, context) {
     .map(({ memberId, gift }) => ({ ...gift, memberIds: [memberId] }))
     .flatMap((giftDraft) => createGifts(snapshot, { draft: giftDraft }, context).gifts)
     .map((gift) => ({ ...gift, templateId: template.id }));
-  return concatRecordSets([{ tags: newTags, gifts }, ...planChanges]);
+  return concatRecordSets([
+    { tags: newTags, gifts },
+    omitDuplicates(snapshot, concatRecordSets(planChanges)),
+  ]);
 }

@@ -1,6 +1,6 @@
 // The templates that ship with the app. They are never stored or synced.
 import { DEFAULT_REPEAT_DAY_COUNT } from '../repeats/repeatDraft.js';
-import { BUILT_IN_TAGS } from './builtInTags.js';
+import { BUILT_IN_TAGS } from '../tags/builtInTags.js';
 import { createRuleOfLength } from './templateRepeat.js';
 
 const repeatWeekly = (weekdays, dayCount = DEFAULT_REPEAT_DAY_COUNT) =>

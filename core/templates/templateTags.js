@@ -3,14 +3,11 @@ import { deriveId } from '../records/ids.js';
 import { getNameKey } from '../records/names.js';
 import { getNextOrder } from '../records/ordering.js';
 import { createRecord } from '../records/revisions.js';
-import { findRecord, listFamilyRecords } from '../snapshot/readSnapshot.js';
-import { BUILT_IN_TAGS } from './builtInTags.js';
+import { findRecord } from '../snapshot/readSnapshot.js';
+import { BUILT_IN_TAGS, BUILT_IN_TAG_TIMESTAMP } from '../tags/builtInTags.js';
+import { findTag, listTagNodes } from '../tags/tagTree.js';
 
 const NEW_TAG_COLORS = ['#8B5CF6', '#06B6D4', '#F97316', '#84CC16', '#EF4444'];
-// Older than any edit, so creating a built-in tag cannot overwrite another device's rename.
-const BUILT_IN_TAG_TIMESTAMP = '2001-01-01T00:00:00.000Z';
-
-export const isBuiltInTag = (tag) => tag.createdAt === BUILT_IN_TAG_TIMESTAMP;
 
 /**
  * Reviving a deleted tag would tag its old plans again and take back its children. Its successor
@@ -44,13 +41,12 @@ function findOrCreateTag(snapshot, tags, name, context) {
 
 /** @returns {{ tagIdsByName: Map<string, string>, newTags: object[] }} */
 export function resolveTagNames(snapshot, names, context) {
-  const storedTags = listFamilyRecords(snapshot, 'tags');
-  const tags = [...storedTags];
+  const tags = listTagNodes(snapshot).map(({ tag }) => tag);
   const tagIdsByName = new Map();
   for (const name of new Set(names)) {
     const tag = findOrCreateTag(snapshot, tags, name, context);
     if (!tags.includes(tag)) tags.push(tag);
     tagIdsByName.set(name, tag.id);
   }
-  return { tagIdsByName, newTags: tags.slice(storedTags.length) };
+  return { tagIdsByName, newTags: tags.filter(({ id }) => !findTag(snapshot, id)) };
 }

@@ -122,6 +122,38 @@ test('applying a template again does not duplicate its gifts', () => {
   assert.deepEqual(listGiftNames(family), ['Extra story', 'Choose the film']);
 });
 
+test('applying a template again in its last week doubles no day', () => {
+  const family = new TestFamily({ today: '2027-01-11' });
+  applyTemplate(family);
+  applyTemplate(family, DAILY_HABITS, { startDate: '2027-02-01' });
+  assert.equal(family.listPlanViews().length, 5 * 49);
+});
+
+test('the preview counts only the duplicates of the member who has them', () => {
+  const family = new TestFamily({ today: '2027-01-11' });
+  applyTemplate(family);
+  const fields = {
+    memberIds: [family.memberId, family.addMember('Mia').id],
+    startDate: '2027-02-01',
+  };
+  const application = buildApplication(family, DAILY_HABITS, fields);
+  assert.equal(core.countDuplicateTemplatePlans(family.snapshot, application), 5 * 7);
+});
+
+test('a template whose plans all exist is refused', () => {
+  const family = new TestFamily();
+  applyTemplate(family);
+  const { refusal } = family.tryAction(core.applyTemplate, buildApplication(family, DAILY_HABITS));
+  assert.equal(refusal.code, 'templateAlreadyApplied');
+});
+
+test('undoing an overlapping application keeps the earlier one whole', () => {
+  const family = new TestFamily({ today: '2027-01-11' });
+  applyTemplate(family);
+  undoTemplate(family, applyTemplate(family, DAILY_HABITS, { startDate: '2027-02-01' }));
+  assert.equal(family.listPlanViews().length, 140);
+});
+
 test('the gifts can be left out', () => {
   const family = new TestFamily();
   applyTemplate(family, DAILY_HABITS, { includesGifts: false });
@@ -148,7 +180,8 @@ test('a renamed built-in tag is reused and keeps its name', () => {
   const family = new TestFamily();
   const [tag] = applyTemplate(family).tags;
   family.runAction(core.updateTag, { tagId: tag.id, draft: { ...tag, name: 'Routine' } });
-  assert.equal(applyTemplate(family).plans[0].tagId, tag.id);
+  const [plan] = applyTemplate(family, DAILY_HABITS, { startDate: '2027-03-01' }).plans;
+  assert.equal(plan.tagId, tag.id);
   assert.deepEqual(listTagNames(family), ['Routine']);
 });
 
@@ -167,7 +200,7 @@ test('plans of a deleted built-in tag stay untagged when the template is applied
   const family = new TestFamily();
   const [oldPlan] = applyTemplate(family).plans;
   family.runAction(core.deleteTag, { tagId: oldPlan.tagId });
-  const [newPlan] = applyTemplate(family).plans;
+  const [newPlan] = applyTemplate(family, DAILY_HABITS, { startDate: '2027-03-01' }).plans;
   assert.equal(core.findTag(family.snapshot, oldPlan.tagId), null);
   assert.equal(core.findTag(family.snapshot, newPlan.tagId).name, 'Habits');
 });
@@ -190,10 +223,46 @@ test('undo removes a tag that the template created', () => {
   assert.deepEqual(listTagNames(family), []);
 });
 
-test('undo keeps a built-in tag, which other devices may be using', () => {
+test('undo removes a built-in tag from the list', () => {
   const family = new TestFamily();
   undoTemplate(family, applyTemplate(family));
+  assert.deepEqual(listTagNames(family), []);
+});
+
+test('undo sends no change of a built-in tag to other devices', () => {
+  const family = new TestFamily();
+  const { tags = [] } = undoTemplate(family, applyTemplate(family));
+  assert.deepEqual(tags, []);
+});
+
+test('undo keeps a built-in tag that another plan uses', () => {
+  const family = new TestFamily();
+  const changes = applyTemplate(family);
+  family.addPlan({ date: '2025-06-01', tagId: changes.tags[0].id });
+  undoTemplate(family, changes);
   assert.deepEqual(listTagNames(family), ['Habits']);
+});
+
+test('undo keeps a built-in tag that has a child', () => {
+  const family = new TestFamily();
+  const changes = applyTemplate(family);
+  family.addTag('Teeth', changes.tags[0].id);
+  undoTemplate(family, changes);
+  assert.deepEqual(listTagNames(family), ['Habits', 'Teeth']);
+});
+
+test('a built-in tag returns when an undone template is applied again', () => {
+  const family = new TestFamily();
+  undoTemplate(family, applyTemplate(family));
+  applyTemplate(family);
+  assert.deepEqual(listTagNames(family), ['Habits']);
+});
+
+test("after an undo, the family's own tag of that name is preferred", () => {
+  const family = new TestFamily();
+  undoTemplate(family, applyTemplate(family));
+  const tag = family.addTag('Habits');
+  assert.equal(applyTemplate(family).plans[0].tagId, tag.id);
 });
 
 test('undo reverses the points earned meanwhile', () => {

@@ -13,7 +13,7 @@ import AppliedMemberRecords from './AppliedMemberRecords';
 import GiftNotices from './GiftNotices';
 
 /** Lists what a template has just created, for editing. */
-export default function AppliedResult({ title, appliedRefs, preview, onUndo }) {
+export default function AppliedResult({ title, appliedRefs, giftCounts, onUndo }) {
   const { t } = useTranslation();
   const openMainScreen = useOpenMainScreen();
   const updateSettings = useUpdateSettings();
@@ -26,8 +26,10 @@ export default function AppliedResult({ title, appliedRefs, preview, onUndo }) {
     const memberIds = appliedRefs.planRefs.map(({ memberId }) => memberId);
     if (!memberIds.includes(activeMember.id))
       await updateSettings({ activeMemberId: memberIds[0] });
-    if (isInRange(preview.firstDate, currentWeek)) openMainScreen('Week');
-    else openMainScreen('Calendar', { date: preview.firstDate });
+    const planGroups = recordsByMember?.flatMap((records) => records.planGroups) ?? [];
+    const [firstDate] = planGroups.map(({ firstPlan }) => firstPlan.date).sort();
+    if (!firstDate || isInRange(firstDate, currentWeek)) openMainScreen('Week');
+    else openMainScreen('Calendar', { date: firstDate });
   }
 
   return (
@@ -38,7 +40,7 @@ export default function AppliedResult({ title, appliedRefs, preview, onUndo }) {
       <AppText variant="small" tone="muted">
         {t('templates.result.hint')}
       </AppText>
-      <GiftNotices giftCounts={preview.giftCounts} />
+      <GiftNotices giftCounts={giftCounts} />
       {recordsByMember ? (
         recordsByMember.map((records) => (
           <AppliedMemberRecords key={records.member.id} {...records} />

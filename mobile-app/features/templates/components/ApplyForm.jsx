@@ -1,13 +1,15 @@
 import {
   applyTemplate,
+  countDuplicateTemplatePlans,
   getAppliedRefs,
   previewTemplate,
   templateApplicationDraftSchema,
 } from '@plumjar/core';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Gift from 'lucide-react-native/icons/gift';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, EditorScreen, Field, SwitchRow } from '../../../components';
+import { Banner, Card, EditorScreen, Field, SwitchRow } from '../../../components';
 import {
   useActiveMember,
   useDispatchAction,
@@ -22,7 +24,7 @@ import GiftNotices from './GiftNotices';
 import PlansPreview from './PlansPreview';
 import StartDateField from './StartDateField';
 
-/** `onApplied` receives `{ appliedRefs, preview }`. */
+/** `onApplied` receives `{ appliedRefs, giftCounts }`. */
 export default function ApplyForm({ template, initialStartDate, onApplied }) {
   const { t } = useTranslation();
   const dispatchAction = useDispatchAction();
@@ -37,10 +39,12 @@ export default function ApplyForm({ template, initialStartDate, onApplied }) {
   const draft = useWatch({ control });
   const application = { template, draft, weekStart, region };
   const preview = useFamilyQuery(previewTemplate, { ...application, isPlus });
+  const duplicateCount = useFamilyQuery(countDuplicateTemplatePlans, application);
 
   async function handleApply() {
     const changes = await dispatchAction(applyTemplate, application);
-    if (changes) onApplied({ appliedRefs: getAppliedRefs(changes), preview });
+    if (changes)
+      onApplied({ appliedRefs: getAppliedRefs(changes), giftCounts: preview.giftCounts });
   }
 
   return (
@@ -59,6 +63,13 @@ export default function ApplyForm({ template, initialStartDate, onApplied }) {
         />
         <Field control={control} name="startDate" component={StartDateField} />
       </Card>
+      {duplicateCount > 0 && (
+        <Banner
+          tone="muted"
+          icon={CalendarCheck}
+          message={t('templates.apply.duplicatePlans', { count: duplicateCount })}
+        />
+      )}
       {preview && <PlansPreview items={template.items} preview={preview} />}
       {template.gifts.length > 0 && (
         <Card isList>

@@ -26,7 +26,7 @@ export default function ApplyTemplateScreen({ route }) {
     setResult(nextResult);
     playHaptic('success');
     showToast({
-      message: t('templates.result.added', { count: nextResult.preview.planCount }),
+      message: t('templates.result.added', { count: nextResult.appliedRefs.planRefs.length }),
       actionLabel: t('common.undo'),
       onAction: () => undoApplication(nextResult),
     });
