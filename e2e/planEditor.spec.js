@@ -21,6 +21,14 @@ test('a plan for today takes Add, typing and Save', async ({ app, page }) => {
   await page.keyboard.type('Piano');
   await app.pressButton('Save');
   await expect(getPlanRow(app, 'Monday 11 January', 'Piano')).toBeVisible();
+  expect(await page.getByText('Added for Lee').count()).toBe(0);
+});
+
+test('Add opens the editor in the week that the board shows', async ({ app }) => {
+  await app.open('/week', { family: new TestFamily() });
+  await app.pressButton('Next week');
+  await app.pressButton('Add');
+  await expect(app.getField('Date')).toHaveValue('2027-01-18');
 });
 
 // The end date is inclusive, and 31 March 2025 is a fifth Monday.

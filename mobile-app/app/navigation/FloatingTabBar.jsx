@@ -25,8 +25,15 @@ export default function FloatingTabBar({ state, navigation }) {
     if (route !== focusedRoute) navigation.navigate(route.name, route.params);
   }
 
-  // A tab that has a selected day keeps it in its `date` parameter.
-  const handleAddPress = () => navigation.navigate('NewPlan', { date: focusedRoute.params?.date });
+  // A tab that shows days handles the event itself, with useAddButtonDate().
+  function handleAddPress() {
+    const event = navigation.emit({
+      type: 'addPress',
+      target: focusedRoute.key,
+      canPreventDefault: true,
+    });
+    if (!event.defaultPrevented) navigation.navigate('NewPlan');
+  }
 
   if (!member) return null;
 

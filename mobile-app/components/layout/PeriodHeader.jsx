@@ -29,6 +29,7 @@ function getTitleVariant(title, isCompact) {
  * @param {() => void} [props.onTitlePress]
  * @param {React.ElementType} [props.titleIcon] A Lucide icon that hints at what the press does.
  * @param {React.ReactNode} [props.trailing] Shown before the arrows.
+ * @param {boolean} [props.isTitleBesideArrows] Aligns the title with the arrows, not the left edge.
  */
 export default function PeriodHeader({
   title,
@@ -40,11 +41,13 @@ export default function PeriodHeader({
   onTitlePress,
   titleIcon: TitleIcon,
   trailing,
+  isTitleBesideArrows = false,
   style,
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isCompact } = useLayout();
+  const titlesStyle = [styles.titles, isTitleBesideArrows && styles.titlesBesideArrows];
 
   const titles = (
     <>
@@ -65,11 +68,11 @@ export default function PeriodHeader({
   return (
     <View style={[styles.header, isCompact && styles.compactHeader, style]}>
       {onTitlePress ? (
-        <Touchable onPress={onTitlePress} style={styles.titles}>
+        <Touchable onPress={onTitlePress} style={titlesStyle}>
           {titles}
         </Touchable>
       ) : (
-        <View style={styles.titles}>{titles}</View>
+        <View style={titlesStyle}>{titles}</View>
       )}
       {trailing}
       <IconButton
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   compactHeader: { gap: SPACING.xs },
   titles: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', borderRadius: RADII.cell },
+  titlesBesideArrows: { alignItems: 'flex-end', marginRight: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },
 });

@@ -1,23 +1,20 @@
 import { holidayOn } from '@plumjar/core';
-import { useNavigation } from '@react-navigation/native';
 import ListTree from 'lucide-react-native/icons/list-tree';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip, IconButton, chooseOption } from '../../../components';
-import { SPACING } from '../../../constants';
-import { useSetting } from '../../../hooks';
+import { StyleSheet } from 'react-native';
+import { Chip, chooseOption } from '../../../components';
+import { useLayout, useSetting } from '../../../hooks';
 import { DayCard } from '../../plans';
 import { useHolidayFormat } from '../hooks/useHolidayFormat';
 import GroupedPlanList from './GroupedPlanList';
 
 const GROUPINGS = ['none', 'tag', 'quadrant'];
 
-/** The selected day's card, with controls that group its plans and add one. */
+/** The selected day's card, with a control that groups its plans. */
 export default function SelectedDay({ memberId, date }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const { formatHolidayName } = useHolidayFormat();
   const [grouping, setGrouping] = useState('none');
   const holiday = holidayOn(date, useSetting('holidayRegion'));
@@ -34,7 +31,7 @@ export default function SelectedDay({ memberId, date }) {
   const renderPlans = (planViews) => (
     <>
       <GroupedPlanList planViews={planViews} grouping={grouping} />
-      <View style={styles.controls}>
+      {(planViews.length > 1 || grouping !== 'none') && (
         <Chip
           icon={ListTree}
           label={t(`calendar.groupings.${grouping}`)}
@@ -42,14 +39,7 @@ export default function SelectedDay({ memberId, date }) {
           onPress={handleGroupingPress}
           style={styles.groupingChip}
         />
-        <IconButton
-          icon={Plus}
-          label={t('calendar.addPlan')}
-          variant="tinted"
-          tone="primary"
-          onPress={() => navigation.navigate('NewPlan', { date })}
-        />
-      </View>
+      )}
     </>
   );
 
@@ -57,7 +47,7 @@ export default function SelectedDay({ memberId, date }) {
     <DayCard
       memberId={memberId}
       date={date}
-      dateStyle="weekdayDayMonth"
+      dateStyle={isCompact ? 'weekdayDay' : 'weekdayDayMonth'}
       note={holiday && formatHolidayName(holiday)}
       renderPlans={renderPlans}
     />
@@ -65,6 +55,5 @@ export default function SelectedDay({ memberId, date }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
-  groupingChip: { flexShrink: 1 },
+  groupingChip: { alignSelf: 'flex-start' },
 });

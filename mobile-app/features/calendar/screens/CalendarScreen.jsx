@@ -4,6 +4,7 @@ import { Screen } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useActiveMember, useLayout, useSetting } from '../../../hooks';
 import { MemberBar } from '../../members';
+import { useAddButtonDate } from '../../plans';
 import CalendarGrid from '../components/CalendarGrid';
 import CalendarOptionsButton from '../components/CalendarOptionsButton';
 import PeriodNavigator from '../components/PeriodNavigator';
@@ -20,6 +21,8 @@ export default function CalendarScreen() {
   const [date, selectDate] = useDateParam('date');
   const memberId = useActiveMember().id;
   const period = { unit, date, weekStart: useSetting('weekStart') };
+
+  useAddButtonDate(date);
 
   return (
     <Screen hasTabBar isWide={isTablet} header={<MemberBar />}>

@@ -1,8 +1,10 @@
 import { getDayView } from '@plumjar/core';
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Points, Skeleton } from '../../../components';
-import { SPACING } from '../../../constants';
+import { AppText, Card, IconButton, Points, Skeleton } from '../../../components';
+import { SIZES, SPACING } from '../../../constants';
 import { useDateFormat, useFamilyQuery, useToday } from '../../../hooks';
 import { useDaySummary } from '../hooks/useDaySummary';
 import DayCelebration from './DayCelebration';
@@ -30,6 +32,7 @@ export default function DayCard({
   style,
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate } = useDateFormat();
   const formatDaySummary = useDaySummary();
   const isToday = useToday() === date;
@@ -45,6 +48,9 @@ export default function DayCard({
   const notes = [note, excuseText].filter(Boolean);
   const showsFigures = day.tally.totalCount > 0 || notes.length === 0;
   const summary = (showsFigures ? [...notes, formatDaySummary(day.tally)] : notes).join(' · ');
+  const hasPlans = day.planViews.length > 0;
+
+  const handleAdd = () => navigation.navigate('NewPlan', { date });
 
   return (
     <Card
@@ -53,25 +59,38 @@ export default function DayCard({
       isHighlighted={isToday}
       style={[styles.card, style]}
     >
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText role="heading" aria-level={2} variant="heading">
+      <View>
+        <View style={styles.titleRow}>
+          <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
             {isToday ? t('plans.todayTitle', { date: dateText }) : dateText}
           </AppText>
-          <AppText variant="detail" tone="muted">
-            {summary}
-          </AppText>
+          <Points value={day.tally.points} />
+          {hasPlans && (
+            <IconButton
+              icon={CalendarPlus}
+              label={t('plans.addOnDay')}
+              variant="plain"
+              tone="muted"
+              onPress={handleAdd}
+              style={styles.addButton}
+            />
+          )}
         </View>
-        <Points value={day.tally.points} />
+        <AppText variant="detail" tone="muted" style={styles.summary}>
+          {summary}
+        </AppText>
       </View>
-      {day.planViews.length > 0 ? renderPlans(day.planViews) : <FreeDay date={date} />}
+      {hasPlans ? renderPlans(day.planViews) : <FreeDay onAdd={handleAdd} />}
       <DayCelebration key={`${memberId} ${date}`} tally={day.tally} isToday={isToday} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingBottom: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1 },
+  card: { gap: 6, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  titleRow: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+  // The margin aligns the icon, not its larger touch target, with the card's content.
+  addButton: { marginRight: -SPACING.md },
+  summary: { marginTop: -SPACING.sm, pointerEvents: 'none' },
 });

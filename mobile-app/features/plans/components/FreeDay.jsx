@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,18 +5,12 @@ import { AppText, IconDisc, Touchable } from '../../../components';
 import { RADII, SPACING } from '../../../constants';
 import { useLayout } from '../../../hooks';
 
-export default function FreeDay({ date }) {
+export default function FreeDay({ onAdd }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isTablet } = useLayout();
 
-  const handlePress = () => navigation.navigate('NewPlan', { date });
-
   return (
-    <Touchable
-      onPress={handlePress}
-      style={[styles.button, isTablet ? styles.centered : styles.inline]}
-    >
+    <Touchable onPress={onAdd} style={[styles.button, isTablet ? styles.centered : styles.inline]}>
       <IconDisc icon={Plus} size={isTablet ? 44 : 32} />
       <AppText variant="small" tone="muted" style={styles.text}>
         {t('plans.freeDay')}

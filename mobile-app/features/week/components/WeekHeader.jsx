@@ -3,6 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, PeriodHeader } from '../../../components';
+import { SPACING } from '../../../constants';
 import { useDateFormat, useLayout } from '../../../hooks';
 
 export default function WeekHeader({ weekOffset, firstDate, onChange }) {
@@ -38,11 +39,12 @@ export default function WeekHeader({ weekOffset, firstDate, onChange }) {
           />
         )
       }
+      isTitleBesideArrows={isTablet}
       style={isTablet && styles.besideMembers}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  besideMembers: { width: 320, marginLeft: 8 },
+  besideMembers: { marginLeft: SPACING.sm },
 });

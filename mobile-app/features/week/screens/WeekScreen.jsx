@@ -13,6 +13,7 @@ import {
 } from '../../../hooks';
 import { BackupNudge } from '../../backup';
 import { MemberBar } from '../../members';
+import { useAddButtonDate } from '../../plans';
 import { SpecialPlanStrip } from '../../specialPlans';
 import DayRings from '../components/DayRings';
 import WeekCarousel from '../components/WeekCarousel';
@@ -37,6 +38,8 @@ export default function WeekScreen({ navigation }) {
 
   const showsStrip = !isTablet && height / textScale >= MIN_HEIGHT_FOR_STRIP;
   const getFirstDate = (offset) => addDays(currentWeek.from, offset * 7);
+
+  useAddButtonDate(weekOffset === 0 ? today : getFirstDate(weekOffset));
 
   useEffect(() => {
     return navigation.addListener('tabPress', () => {
