@@ -6,14 +6,14 @@ import { Field, FoldRow } from '../../../components';
 import { useFamilyQuery } from '../../../hooks';
 import TagField from './TagField';
 
-/** A folded TagField for the form value `name`. */
-export default function TagFoldRow({ control, name = 'tagId' }) {
+/** A folded TagField for the form value `tagId`. */
+export default function TagFoldRow({ control }) {
   const { t } = useTranslation();
-  const tag = useFamilyQuery(findTag, useWatch({ control, name }));
+  const tag = useFamilyQuery(findTag, useWatch({ control, name: 'tagId' }));
 
   return (
     <FoldRow icon={Tag} title={t('tags.tag')} summary={tag?.name}>
-      <Field control={control} name={name} component={TagField} />
+      <Field control={control} name="tagId" component={TagField} />
     </FoldRow>
   );
 }

@@ -9,7 +9,7 @@ import {
 import Trash from 'lucide-react-native/icons/trash';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EditorScreen, confirm } from '../../../components';
+import { Card, DeleteRow, EditorScreen, confirm } from '../../../components';
 import { PLAN_EMOJI } from '../../../constants';
 import { useDiscardGuard, useDispatchAction, useEditorForm } from '../../../hooks';
 import EmojiTextField from './EmojiTextField';
@@ -69,7 +69,9 @@ export default function TemplateForm({ templateId, initialDraft }) {
           fieldsComponent={GiftFields}
         />
         {templateId && (
-          <Button variant="danger" icon={Trash} label={t('common.delete')} onPress={handleDelete} />
+          <Card isList>
+            <DeleteRow onPress={handleDelete} />
+          </Card>
         )}
       </EditorScreen>
     </FormProvider>

@@ -2,10 +2,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow } from '../../../../components';
+import { Card, DeleteRow, ListRow } from '../../../../components';
 import { useToday } from '../../../../hooks';
 import { usePlanActions } from '../../hooks/usePlanActions';
 
@@ -44,12 +43,7 @@ export default function ActionList({ detail }) {
         />
       )}
       <ActionRow icon={Pencil} title={t('common.edit')} onPress={actions.handleEdit} />
-      <ActionRow
-        icon={Trash}
-        tone="danger"
-        title={t('common.delete')}
-        onPress={actions.handleDelete}
-      />
+      <DeleteRow onPress={actions.handleDelete} />
     </Card>
   );
 }
