@@ -28,6 +28,8 @@ export default function EditorScreen({ title, onSave, saveLabel, scrollRef, chil
             size="large"
             label={saveLabel ?? t('common.save')}
             isBusy={isSaving}
+            // A disabled button cannot regain focus from a prompt. handleSave ignores repeat presses.
+            disabled={false}
             onPress={handleSave}
           />
         }
