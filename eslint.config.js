@@ -106,7 +106,13 @@ export default defineConfig([
     },
   },
   {
-    files: ['*.js', '{backend,bench,dev,e2e}/**', '**/{scripts,plugins}/**', ...TEST_FILES],
+    files: [
+      '*.js',
+      '**/*.cjs',
+      '{backend,bench,dev,e2e}/**',
+      '**/{scripts,plugins}/**',
+      ...TEST_FILES,
+    ],
     languageOptions: { globals: globals.node },
   },
   {
