@@ -37,8 +37,9 @@ export function useRestore() {
   const hasMembers = () => listMembers(familyStore.getState().snapshot).length > 0;
 
   function showFailure(error, fallbackCode) {
-    console.warn('Restore failed', error);
-    const failure = error instanceof BackupError ? error : { code: fallbackCode };
+    const isExpected = error instanceof BackupError;
+    if (!isExpected) console.warn('Restore failed', error);
+    const failure = isExpected ? error : { code: fallbackCode };
     playHaptic('error');
     setState({ step: 'failed', errorMessage: getBackupErrorMessage(t, failure) });
   }

@@ -8,7 +8,7 @@ import {
   toLocalDate,
   validateBackup,
 } from '@plumjar/core';
-import { ChunkedJsonParser } from './ChunkedJsonParser.js';
+import { createChunkedJsonParser } from './chunkedJsonParser.js';
 
 /** Mail and cloud apps do not all label a .json file as JSON. */
 export const BACKUP_MIME_TYPES = ['application/json', 'application/octet-stream', 'text/plain'];
@@ -45,13 +45,13 @@ function decodeChunk(decoder, bytes) {
 
 async function parseJsonFile(file, onProgress) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const parser = new ChunkedJsonParser();
+  const parser = createChunkedJsonParser();
   try {
     for (let offset = 0; offset < file.size; offset += BYTES_PER_READ) {
       await onProgress(offset / file.size);
       parser.appendText(decodeChunk(decoder, await file.readBytes(offset, BYTES_PER_READ)));
     }
-    if (parser.isIncomplete) throw new BackupError('truncated');
+    if (parser.hasOpenBrackets()) throw new BackupError('truncated');
     return parser.buildDocument();
   } catch (error) {
     throw error instanceof SyntaxError ? new BackupError('notJson') : error;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { ChunkedJsonParser } from './ChunkedJsonParser.js';
+import { createChunkedJsonParser } from './chunkedJsonParser.js';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 
@@ -13,7 +13,7 @@ const jsonText = fc
 const chunkLength = fc.integer({ min: 1, max: 50 });
 
 function parseInChunks(text, length) {
-  const parser = new ChunkedJsonParser();
+  const parser = createChunkedJsonParser();
   for (let offset = 0; offset < text.length; offset += length) {
     parser.appendText(text.slice(offset, offset + length));
   }
