@@ -4,6 +4,7 @@ import { writeCopy } from '@plumjar/mobile-app/features/account/services/replace
 import { openFamilyStore } from '@plumjar/mobile-app/store/familyStore.js';
 import { createMemoryStorage } from '@plumjar/mobile-app/testing/memoryStorage.js';
 import { writeBrowserStorage } from './support/browserStorage.js';
+import { chooseBackup } from './support/chooseBackup.js';
 import { TestFamily, expect, test } from './support/fixtures.js';
 import { LOCKED_SETTINGS, getPinPrompt } from './support/parentLock.js';
 
@@ -27,18 +28,6 @@ async function downloadFile(app, buttonName) {
     app.pressButton(buttonName),
   ]);
   return readFile(await download.path(), 'utf8');
-}
-
-async function chooseBackup(app, text) {
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton('Restore a backup'),
-  ]);
-  await fileChooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
 }
 
 async function restoreOnFirstRun(app, text) {
