@@ -9,16 +9,17 @@ export default function SyncProgress() {
 
   if (!progress) return null;
   const { sentCount, receivedCount } = progress;
+  const isUploading = sentCount > 0 && unsentCount > 0;
+  const totalCount = sentCount + unsentCount;
   return (
     <>
-      {sentCount > 0 && (
-        <ProgressBar
-          label={t('account.status.syncing')}
-          progress={sentCount / (sentCount + unsentCount)}
-        />
+      {isUploading && (
+        <ProgressBar label={t('account.status.syncing')} progress={sentCount / totalCount} />
       )}
       <AppText variant="detail" tone="muted">
-        {t('account.progress', { sentCount, receivedCount })}
+        {isUploading
+          ? t('account.progress.upload', { sentCount, totalCount })
+          : t('account.progress.download', { receivedCount })}
       </AppText>
     </>
   );
