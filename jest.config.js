@@ -30,6 +30,9 @@ function createProject(platform) {
     // Metro resolves these two to their sources. Their CommonJS builds load every native module.
     moduleNameMapper: {
       '^(@gorhom/bottom-sheet|react-native-sortables)$': '<rootDir>/node_modules/$1/src',
+      // Likewise. In its CommonJS build, Babel does not recognise the gesture callbacks as worklets.
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/$1',
     },
     fakeTimers: { enableGlobally: true },
     transform: {

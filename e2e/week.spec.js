@@ -24,6 +24,22 @@ test('the board opens on today', async ({ app }) => {
   await expect(app.getText('Mon 11')).not.toBeInViewport();
 });
 
+test('a busy week stays on today while its other rows render, and a ring scrolls to its day', async ({
+  app,
+  page,
+}) => {
+  const family = new TestFamily({ today: '2027-01-14' });
+  const title = 'Put absolutely everything back where it belongs afterwards';
+  const repeat = { kind: 'daily', startDate: '2027-01-11', endDate: '2027-01-17' };
+  Array.from({ length: 9 }, () => family.addPlans({ title, time: '18:00', repeat }));
+  await app.open('/week', { family });
+  await expect(page.getByRole('checkbox')).toHaveCount(63);
+  expect((await app.getText('Today · Thu 14').boundingBox()).y).toBeLessThan(240);
+  await expect(app.getText('Today · Thu 14')).toBeInViewport();
+  await page.getByRole('button', { name: /^Sat 16/ }).click();
+  await expect(app.getText('Sat 16')).toBeInViewport();
+});
+
 test('finishing the day is celebrated', async ({ app }) => {
   await app.open('/week', { family: createFamilyWithPlan() });
   await app.getByRole('checkbox', 'Piano').click();

@@ -1,6 +1,8 @@
 import { createParentLock } from '@plumjar/core';
 import { TestFamily } from '@plumjar/core/testing/testFamily';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import * as daySummaryModule from '../features/plans/hooks/useDaySummary';
+import * as planToggleModule from '../features/plans/hooks/usePlanToggle';
 import { createLimitFamily, fillRoutePath } from '../testing/limitFamily';
 import { renderApp } from '../testing/renderApp';
 import { DRAWER_ROUTES, STACK_ROUTES, TAB_ROUTES } from './navigation/routes';
@@ -66,6 +68,25 @@ describe('with a parent lock that accepts fingerprint or face', () => {
     await scanAtMemberForm({ isRecognised: false });
     expect(screen.queryByText('Save', { includeHiddenElements: true })).toBeNull();
   });
+});
+
+test('a tick renders only its own row, day card and day ring', async () => {
+  const family = new TestFamily();
+  family.addPlans({ title: 'Teeth', repeat: { kind: 'daily' } });
+  family.addPlan({ title: 'Piano', points: 5 });
+  await renderApp({ family });
+  const checkbox = await screen.findByRole('checkbox', { name: 'Piano' });
+  // Each row calls the first hook, and each day card and day ring the second.
+  const rowRenders = jest.spyOn(planToggleModule, 'usePlanToggle');
+  const dayRenders = jest.spyOn(daySummaryModule, 'useDaySummary');
+
+  await userEvent.press(checkbox);
+  await findButton('Lee, 5 points');
+
+  expect(new Set(rowRenders.mock.calls.map(([{ plan }]) => plan.title))).toEqual(
+    new Set(['Piano']),
+  );
+  expect(dayRenders).toHaveBeenCalledTimes(2);
 });
 
 /** Charts and lists draw only once they know their size, which no native view reports here. */

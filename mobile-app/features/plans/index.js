@@ -3,6 +3,7 @@ export { default as DayCelebration } from './components/DayCelebration';
 export { default as MonthDaysField } from './components/editor/MonthDaysField';
 export { default as EndingSeriesBanner } from './components/EndingSeriesBanner';
 export { default as PlanList } from './components/PlanList';
+export { PLAN_ROW_HEIGHT } from './components/PlanRow';
 export { useAddButtonDate } from './hooks/useAddButtonDate';
 export { useDaySummary } from './hooks/useDaySummary';
 export { useRepeatFormat } from './hooks/useRepeatFormat';

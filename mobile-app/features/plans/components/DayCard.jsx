@@ -1,6 +1,7 @@
 import { getDayView } from '@plumjar/core';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconButton, Points, Skeleton } from '../../../components';
@@ -23,7 +24,7 @@ const renderPlanList = (planViews) => <PlanList planViews={planViews} />;
  * @param {string} [props.note] Shown before the figures, such as a holiday's name.
  * @param {(planViews: object[]) => React.ReactNode} [props.renderPlans]
  */
-export default function DayCard({
+function DayCard({
   memberId,
   date,
   dateStyle = 'weekdayDay',
@@ -85,6 +86,8 @@ export default function DayCard({
     </Card>
   );
 }
+
+export default memo(DayCard);
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingTop: SPACING.sm, paddingBottom: SPACING.md },

@@ -10,6 +10,9 @@ import { formatSignedPoints } from '../../../i18n';
 import { usePlanToggle } from '../hooks/usePlanToggle';
 import PlanMeta from './PlanMeta';
 
+/** With a one-line title at the default text size. */
+export const PLAN_ROW_HEIGHT = 53;
+
 const POINT_TONES = { pending: 'muted', done: 'success', notDone: 'danger' };
 
 function PlanRow({ planView }) {
@@ -19,6 +22,8 @@ function PlanRow({ planView }) {
   const { plan, status, amount } = planView;
   const isOpen = displayStatus === 'pending';
   const points = status === 'pending' ? plan.points : amount;
+  // The row's name replaces its text for a screen reader, so the hint carries the details.
+  const details = [plan.time, t(`plans.statuses.${displayStatus}`), formatSignedPoints(points)];
 
   const handleOpen = () => navigation.navigate('PlanDetail', getPlanRef(plan));
 
@@ -27,6 +32,7 @@ function PlanRow({ planView }) {
       <CheckCircle label={plan.title} status={displayStatus} onPress={togglePlan} />
       <Touchable
         aria-label={t('plans.open', { title: plan.title })}
+        accessibilityHint={details.filter(Boolean).join(', ')}
         onPress={handleOpen}
         style={styles.body}
       >
@@ -57,7 +63,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginLeft: -7 },
   body: {
     flex: 1,
-    minHeight: 53,
+    minHeight: PLAN_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

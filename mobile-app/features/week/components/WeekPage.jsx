@@ -1,56 +1,76 @@
-import { addDays, isInRange, listDates, listPlanViews } from '@plumjar/core';
-import { memo, useImperativeHandle } from 'react';
+import { addDays, groupBy, isInRange, listDates, listPlanViews } from '@plumjar/core';
+import { memo, useDeferredValue, useImperativeHandle } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useFamilyQuery, useLayout, useToday } from '../../../hooks';
-import { DayCard, EndingSeriesBanner } from '../../plans';
+import { DayCard, EndingSeriesBanner, PLAN_ROW_HEIGHT } from '../../plans';
 import { SpecialPlanSection } from '../../specialPlans';
 import { TemplateOffer } from '../../templates';
 import { useDayScroll } from '../hooks/useDayScroll';
+import { listOpeningDates } from '../services/listOpeningDates';
 
 const MIN_COLUMN_WIDTH = 270;
 const MAX_COLUMN_COUNT = 4;
 const CELL_PADDING = SPACING.md / 2;
+// Keeps today in place while the placeholders above it become rows of slightly different heights.
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
-const hasPlansInRange = (snapshot, filter) => listPlanViews(snapshot, filter).length > 0;
+function countPlansByDay(snapshot, filter) {
+  const viewsByDate = groupBy(listPlanViews(snapshot, filter), ({ plan }) => plan.date);
+  return listDates(filter).map((date) => ({ date, planCount: viewsByDate.get(date)?.length ?? 0 }));
+}
 
-/** One member's week: a column of day cards on a phone, a grid on a tablet. */
-function WeekPage({ ref, memberId, firstDate, initialDate, showsSpecialPlans }) {
-  const { width, textScale, isTablet, tabBarClearance } = useLayout();
-  const { scrollRef, scrollToDate, handleDayLayout } = useDayScroll(initialDate);
+const renderPlaceholder = (planViews) => (
+  <View style={{ height: planViews.length * PLAN_ROW_HEIGHT }} />
+);
+
+/**
+ * One member's week: a column of day cards on a phone, a grid on a tablet. The rows outside the
+ * window render in the background, once the page is the active one and has scrolled to today.
+ */
+function WeekPage({ ref, memberId, firstDate, isActive, showsSpecialPlans }) {
+  const { width, height, textScale, isTablet, tabBarClearance } = useLayout();
+  const today = useToday();
   const range = { from: firstDate, to: addDays(firstDate, 6) };
-  const isCurrentWeek = isInRange(useToday(), range);
-  const hasPlans = useFamilyQuery(hasPlansInRange, { memberId, ...range });
+  const initialDate = isInRange(today, range) ? today : firstDate;
+  const { isPositioned, scrollRef, scrollToDate, getCellProps } = useDayScroll(initialDate);
+  const rendersAllRows = useDeferredValue(isActive && isPositioned) || isTablet;
+  const days = useFamilyQuery(countPlansByDay, { memberId, ...range });
 
   useImperativeHandle(ref, () => ({ scrollToDate }));
 
-  // The cards must have their final heights before the page scrolls to today.
-  if (hasPlans === undefined) return <Skeleton count={3} height={180} style={styles.skeleton} />;
+  if (!days) return <Skeleton count={3} height={180} style={styles.skeleton} />;
 
   const fittingColumnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * textScale)));
   const columnCount = isTablet ? Math.min(MAX_COLUMN_COUNT, fittingColumnCount) : 1;
   const cellStyle = [styles.cell, { width: `${100 / columnCount}%` }];
+  const openingDates = listOpeningDates(days, initialDate, height / PLAN_ROW_HEIGHT);
+  const isEmpty = days.every(({ planCount }) => planCount === 0);
 
   return (
     <>
       {/* Outside the scroll view, which opens on today rather than at its top. */}
-      {!hasPlans && <TemplateOffer startDate={firstDate} style={styles.offer} />}
+      {isEmpty && <TemplateOffer startDate={firstDate} style={styles.offer} />}
       <ScrollView
         ref={scrollRef}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
         style={styles.scroller}
         contentContainerStyle={[styles.grid, { paddingBottom: tabBarClearance }]}
       >
-        {listDates(range).map((date) => (
-          <View
-            key={date}
-            style={cellStyle}
-            onLayout={({ nativeEvent }) => handleDayLayout(date, nativeEvent.layout)}
-          >
-            <DayCard memberId={memberId} date={date} style={styles.card} />
+        {days.map(({ date }) => (
+          <View key={date} style={cellStyle} {...getCellProps(date)}>
+            <DayCard
+              memberId={memberId}
+              date={date}
+              renderPlans={
+                rendersAllRows || openingDates.includes(date) ? undefined : renderPlaceholder
+              }
+              style={styles.card}
+            />
+            {date === today && <EndingSeriesBanner memberId={memberId} />}
           </View>
         ))}
-        {isCurrentWeek && <EndingSeriesBanner memberId={memberId} style={styles.footer} />}
         {showsSpecialPlans && <SpecialPlanSection memberId={memberId} style={cellStyle} />}
       </ScrollView>
     </>
@@ -64,7 +84,6 @@ const styles = StyleSheet.create({
   offer: { marginHorizontal: SPACING.lg, marginVertical: CELL_PADDING },
   scroller: { flex: 1, ...Platform.select({ web: { touchAction: 'pan-y' } }) },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.lg - CELL_PADDING },
-  cell: { padding: CELL_PADDING },
+  cell: { gap: SPACING.md, padding: CELL_PADDING },
   card: { flexGrow: 1 },
-  footer: { width: '100%', padding: CELL_PADDING },
 });

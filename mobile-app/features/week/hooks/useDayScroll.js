@@ -1,22 +1,37 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Scrolls a week's page to a day: to `initialDate` once it is laid out, and later on request. */
 export function useDayScroll(initialDate) {
   const isMotionReduced = useReducedMotion();
+  const [isPositioned, setIsPositioned] = useState(false);
   const scrollRef = useRef(null);
-  const offsetsRef = useRef(new Map());
+  const cellsRef = useRef(new Map());
 
-  function scrollToDate(date, animated = !isMotionReduced) {
-    const y = offsetsRef.current.get(date);
-    if (y !== undefined) scrollRef.current?.scrollTo({ y, animated });
+  // The cell is measured each time, because a browser reports no layout when a cell only moves.
+  function scrollToDate(date) {
+    cellsRef.current
+      .get(date)
+      ?.measure((x, y) => scrollRef.current?.scrollTo({ y, animated: !isMotionReduced }));
   }
 
-  function handleDayLayout(date, { y }) {
-    const isFirstLayout = !offsetsRef.current.has(date);
-    offsetsRef.current.set(date, y);
-    if (isFirstLayout && date === initialDate) scrollToDate(date, false);
+  function handleInitialLayout({ nativeEvent: { layout } }) {
+    // A hidden screen measures 0.
+    if (isPositioned || layout.height === 0) return;
+    scrollRef.current?.scrollTo({ y: layout.y, animated: false });
+    setIsPositioned(true);
   }
 
-  return { scrollRef, scrollToDate, handleDayLayout };
+  /** For the view that holds a day, which must be a direct child of the scroll view. */
+  function getCellProps(date) {
+    return {
+      collapsable: false,
+      onLayout: date === initialDate ? handleInitialLayout : undefined,
+      ref(cell) {
+        cellsRef.current.set(date, cell);
+      },
+    };
+  }
+
+  return { isPositioned, scrollRef, scrollToDate, getCellProps };
 }

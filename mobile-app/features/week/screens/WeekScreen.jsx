@@ -64,7 +64,7 @@ export default function WeekScreen({ navigation }) {
         ref={offset === weekOffset ? pageRef : undefined}
         memberId={memberId}
         firstDate={firstDate}
-        initialDate={today}
+        isActive={offset === weekOffset}
         showsSpecialPlans={!showsStrip}
       />
     );
