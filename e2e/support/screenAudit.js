@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 /** Runs in the page. Returns a description of each layout or text defect. */
 function findPageDefects() {
