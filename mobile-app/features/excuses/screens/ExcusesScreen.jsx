@@ -17,24 +17,31 @@ export default function ExcusesScreen({ navigation }) {
 
   const handleAdd = () => navigation.navigate('NewExcuse');
 
-  return (
-    <Screen
-      header={<TitleBar leading="menu" isLarge title={t('routes.Excuses')} />}
-      footer={<Button size="large" icon={Plus} label={t('excuses.add')} onPress={handleAdd} />}
-    >
-      {currentViews.length === 0 && pastViews.length === 0 && (
+  const header = <TitleBar leading="menu" isLarge title={t('routes.Excuses')} />;
+
+  if (currentViews.length === 0 && pastViews.length === 0) {
+    return (
+      <Screen header={header}>
         <EmptyState
           icon={CalendarOff}
           title={t('excuses.emptyTitle')}
           message={t('excuses.explanation')}
+          actionLabel={t('excuses.add')}
+          onAction={handleAdd}
         />
-      )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
       <ExcuseList title={t('excuses.current')} views={currentViews} />
+      <Button variant="secondary" icon={Plus} label={t('excuses.add')} onPress={handleAdd} />
       <ExcuseList title={t('excuses.past')} views={pastViews} />
       {hasMore && (
         <Button
           variant="text"
-          label={t('excuses.showMore')}
+          label={t('common.showMore')}
           onPress={() => setPastLimit(pastLimit + PAGE_SIZE)}
         />
       )}

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import {
   AppText,
+  Button,
   Card,
-  IconButton,
   ReorderList,
   Screen,
   SectionTitle,
@@ -26,21 +26,10 @@ export default function TemplatesScreen({ navigation, route }) {
   const handleReorder = (templates) =>
     dispatchAction(reorderTemplates, { templateIds: templates.map(({ id }) => id) });
 
-  const addButton = (
-    <IconButton
-      icon={Plus}
-      label={t('templates.editor.newTitle')}
-      tone="primary"
-      onPress={() => navigation.navigate('NewTemplate')}
-    />
-  );
-
   return (
     <Screen
       scrollRef={scrollRef}
-      header={
-        <TitleBar leading="menu" isLarge title={t('routes.Templates')} trailing={addButton} />
-      }
+      header={<TitleBar leading="menu" isLarge title={t('routes.Templates')} />}
     >
       {ownTemplates.length === 0 ? (
         <AppText variant="small" tone="muted">
@@ -62,9 +51,15 @@ export default function TemplatesScreen({ navigation, route }) {
               />
             )}
           />
-          <SectionTitle title={t('templates.builtIn')} style={styles.builtInTitle} />
         </>
       )}
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('templates.editor.newTitle')}
+        onPress={() => navigation.navigate('NewTemplate')}
+      />
+      <SectionTitle title={t('templates.builtIn')} style={styles.builtInTitle} />
       {listBuiltInTemplates(i18n.language).map((template) => (
         <Card key={template.id}>
           <TemplateSummary template={template} startDate={startDate} />
