@@ -1,5 +1,4 @@
-// Writes and reads backup files in chunks. A whole file as one string could exceed Hermes's string
-// limit and Android's Java heap.
+// Writes and reads backup files in chunks, because a whole file could exceed Android's Java heap.
 import {
   BackupError,
   MAX_BACKUP_MEGABYTES,
@@ -8,7 +7,6 @@ import {
   toLocalDate,
   validateBackup,
 } from '@plumjar/core';
-import { createChunkedJsonParser } from './chunkedJsonParser.js';
 
 /** Mail and cloud apps do not all label a .json file as JSON. */
 export const BACKUP_MIME_TYPES = ['application/json', 'application/octet-stream', 'text/plain'];
@@ -43,18 +41,22 @@ function decodeChunk(decoder, bytes) {
   }
 }
 
-async function parseJsonFile(file, onProgress) {
+async function readText(file, onProgress) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const parser = createChunkedJsonParser();
+  const chunks = [];
+  for (let offset = 0; offset < file.size; offset += BYTES_PER_READ) {
+    await onProgress(offset / file.size);
+    chunks.push(decodeChunk(decoder, await file.readBytes(offset, BYTES_PER_READ)));
+  }
+  return chunks.join('');
+}
+
+function parseJson(text) {
   try {
-    for (let offset = 0; offset < file.size; offset += BYTES_PER_READ) {
-      await onProgress(offset / file.size);
-      parser.appendText(decodeChunk(decoder, await file.readBytes(offset, BYTES_PER_READ)));
-    }
-    if (parser.hasOpenBrackets()) throw new BackupError('truncated');
-    return parser.buildDocument();
-  } catch (error) {
-    throw error instanceof SyntaxError ? new BackupError('notJson') : error;
+    return JSON.parse(text);
+  } catch {
+    const hasUnclosedBraces = text.split('{').length > text.split('}').length;
+    throw new BackupError(hasUnclosedBraces ? 'truncated' : 'notJson');
   }
 }
 
@@ -71,7 +73,7 @@ export async function readBackupFile(file, onProgress) {
     if (file.size > MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE) {
       throw new BackupError('tooLarge', { max: MAX_BACKUP_MEGABYTES });
     }
-    const document = await parseJsonFile(file, (fraction) => onProgress?.(fraction / 2));
+    const document = parseJson(await readText(file, (fraction) => onProgress?.(fraction / 2)));
     return await validateBackup(document, (fraction) => onProgress?.((1 + fraction) / 2));
   } finally {
     file.close();
