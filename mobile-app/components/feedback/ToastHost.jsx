@@ -2,13 +2,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADII, SIZES, SPACING } from '../../constants';
 import { useTheme } from '../../hooks/useTheme';
 import Button from '../controls/Button';
+import IconButton from '../controls/IconButton';
 import AlertText from '../text/AlertText';
 import { presentActiveToast } from './toast';
 
@@ -20,6 +23,7 @@ const APPEARANCE_BY_TONE = {
 };
 
 function ToastCard({ tone = 'success', message, actionLabel, onAction, onHide }) {
+  const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const { Icon, colorName } = APPEARANCE_BY_TONE[tone];
 
@@ -38,7 +42,17 @@ function ToastCard({ tone = 'success', message, actionLabel, onAction, onHide })
       <View style={[styles.edge, { backgroundColor: colors[colorName] }]} />
       <Icon size={SIZES.icon} color={colors[colorName]} />
       <AlertText message={message} variant="small" tone="default" style={styles.message} />
-      {onAction && <Button variant="text" label={actionLabel} onPress={handleAction} />}
+      {onAction && (
+        <Button variant="text" label={actionLabel} onPress={handleAction} style={styles.action} />
+      )}
+      <IconButton
+        icon={X}
+        label={t('components.hideMessage')}
+        variant="plain"
+        tone="muted"
+        onPress={onHide}
+        style={styles.hideButton}
+      />
     </View>
   );
 }
@@ -66,11 +80,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingRight: SPACING.sm,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: RADII.control,
   },
   edge: { width: 4, alignSelf: 'stretch' },
+  hideButton: { marginLeft: -SPACING.md },
+  action: { paddingHorizontal: SPACING.xs },
   message: { flex: 1, paddingVertical: SPACING.md },
 });
