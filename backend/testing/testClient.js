@@ -22,7 +22,7 @@ export async function sendRequest(serverUrl, method, path, options = {}) {
 }
 
 /** One signed-in device, which remembers its cursor. */
-export class TestClient {
+class TestClient {
   cursor = null;
 
   constructor(serverUrl, { token, accountId }) {

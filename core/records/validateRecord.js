@@ -6,7 +6,7 @@ import { LIMITS, isStorableText } from './fields.js';
 import { buildRecordSet, flattenRecordSet } from './recordSet.js';
 import { RECORD_SCHEMAS } from './schemas.js';
 
-export const MAX_RECORD_DEPTH = 8;
+const MAX_RECORD_DEPTH = 8;
 
 /** @typedef {{ field: string | null, code: string, min?: number, max?: number }} RecordFault */
 

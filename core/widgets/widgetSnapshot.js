@@ -5,7 +5,7 @@ import { getDayView } from '../plans/planQueries.js';
 import { getBalance } from '../points/ledgerQueries.js';
 import { isFeatureAvailable, isPlusActive } from '../tiers/tiers.js';
 
-export const WIDGET_DAY_COUNT = 7;
+const WIDGET_DAY_COUNT = 7;
 
 /**
  * @typedef {object} WidgetDay In the first three states it has only `date` and `state`.

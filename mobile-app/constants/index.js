@@ -1,5 +1,5 @@
-export { COLOR_SCHEMES, DEFAULT_COLOR_SCHEME, getSchemeColor } from './colorSchemes.js';
-export { blendColor, ensureContrast, getTextColorOn } from './contrast.js';
+export { COLOR_SCHEMES, getSchemeColor } from './colorSchemes.js';
+export { getTextColorOn } from './contrast.js';
 export { AVATAR_EMOJI, GIFT_EMOJI, PLAN_EMOJI } from './emoji.js';
 export { AVATAR_TINTS, PALETTE } from './palette.js';
 export { createTheme } from './theme.js';

@@ -1,7 +1,7 @@
 // Lays shards out in a key-value store. The index names every key in use, so writing it commits.
 import { parseShard, serializeShard, splitIntoBatches } from '@plumjar/core';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 // Android cannot read a value over 2 MB, and a UTF-16 unit takes up to 3 bytes.
 const MAX_PART_LENGTH = 600_000;

@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import * as v from 'valibot';
 import { HttpError } from './HttpError.js';
 
-export const MAX_BODY_DEPTH = 32;
+const MAX_BODY_DEPTH = 32;
 
 function parseJson(buffer) {
   if (!buffer) throw new HttpError(400, 'invalidJson', 'body: is missing');

@@ -1,7 +1,5 @@
 export { default as QuadrantBadge } from './components/QuadrantBadge';
-export { default as QuadrantField } from './components/QuadrantField';
 export { default as QuadrantFoldRow } from './components/QuadrantFoldRow';
-export { default as TagField } from './components/TagField';
 export { default as TagFoldRow } from './components/TagFoldRow';
 export { default as TagLabel } from './components/TagLabel';
 export { default as EditTagScreen } from './screens/EditTagScreen';

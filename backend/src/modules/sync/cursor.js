@@ -11,7 +11,7 @@ const CURSOR_PATTERN = /^\d{1,15}\.[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const CURSOR_MESSAGE = 'expected null or the cursor of an earlier reply';
 
 /** @type {Cursor} Also the head of an account that has no commit yet. */
-export const INITIAL_CURSOR = { sequence: 0, commitId: '00000000-0000-0000-0000-000000000000' };
+const INITIAL_CURSOR = { sequence: 0, commitId: '00000000-0000-0000-0000-000000000000' };
 
 export const isInitialCursor = ({ sequence, commitId }) =>
   sequence === INITIAL_CURSOR.sequence && commitId === INITIAL_CURSOR.commitId;
