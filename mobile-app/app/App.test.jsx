@@ -89,7 +89,7 @@ test('a tick renders only its own row, day card and day ring', async () => {
   expect(dayRenders).toHaveBeenCalledTimes(2);
 });
 
-/** Charts and lists draw only once they know their size, which no native view reports here. */
+/** Lists draw only once they know their size, which no native view reports here. */
 async function reportLayouts() {
   const event = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } }, persist() {} };
   const views = screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout);

@@ -12,6 +12,7 @@ export { useFeatureGate } from './useFeatureGate';
 export { useFirstResult } from './useFirstResult';
 export { useGoBack } from './useGoBack';
 export { useLayout } from './useLayout';
+export { useMeasuredWidth } from './useMeasuredWidth';
 export { useOpenMainScreen } from './useOpenMainScreen';
 export { usePagedQuery } from './usePagedQuery';
 export { useSetting, useUpdateSettings } from './useSettings';

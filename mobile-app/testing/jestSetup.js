@@ -1,5 +1,5 @@
 // Replaces the native modules that jest-expo does not, with the library's own mock if it has one.
-import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
+import { NativeModules, Platform, ReactNativeVersion, View } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { NATIVE_NOTIFICATION_MODULES, resetNotificationSystem } from './nativeNotifications';
 
@@ -52,3 +52,6 @@ Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // Mocked views have no native handle, and the bottom sheet warns about a scroll view without one.
 jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
+// The preset's View lacks this method of native views. Charts draw only once they have a width.
+View.prototype.getBoundingClientRect = () => ({ width: 390 });

@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES } from '../../constants';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import Touchable from '../controls/Touchable';
 import FieldFrame from './FieldFrame';
 
 // The emoji sets and the palette come in multiples of 12, so these counts fill every row.
 const COLUMN_COUNTS = [12, 6, 4];
-const DEFAULT_COLUMN_COUNT = 6;
 const MIN_COLUMN_COUNT = 3;
 
 /**
@@ -26,19 +25,16 @@ export default function OptionGrid({
   error,
   style,
 }) {
-  const [columnCount, setColumnCount] = useState(DEFAULT_COLUMN_COUNT);
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    const fittingCount = COLUMN_COUNTS.find((count) => count * SIZES.touchTarget <= layout.width);
-    setColumnCount(fittingCount ?? MIN_COLUMN_COUNT);
-  }
+  const [width, measureProps] = useMeasuredWidth();
+  const columnCount =
+    COLUMN_COUNTS.find((count) => count * SIZES.touchTarget <= width) ?? MIN_COLUMN_COUNT;
 
   // Rounded down, because a row whose widths add up to over 100% wraps.
   const cellWidth = `${Math.floor(1000 / columnCount) / 10}%`;
 
   return (
     <FieldFrame label={isLabelHidden ? undefined : label} error={error} style={style}>
-      <View role="radiogroup" aria-label={label} onLayout={handleLayout} style={styles.grid}>
+      <View role="radiogroup" aria-label={label} {...measureProps} style={styles.grid}>
         {options.map((option) => (
           <Touchable
             key={option.value}

@@ -1,11 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { FieldFrame } from '../../../components';
 import { RADII, SIZES } from '../../../constants';
-import { useTheme } from '../../../hooks';
+import { useMeasuredWidth, useTheme } from '../../../hooks';
 
 const THUMB_SIZE = 32;
 const STEP = 5;
@@ -16,7 +15,8 @@ const STEPS_BY_KEY = { ArrowRight: STEP, ArrowLeft: -STEP };
 /** Chooses an integer from 0 to `max` on a track that shows `trackColors` from left to right. */
 export default function GradientSlider({ label, value, max, onChange, trackColors, thumbColor }) {
   const { colors } = useTheme();
-  const [travelWidth, setTravelWidth] = useState(0);
+  const [width, measureProps] = useMeasuredWidth();
+  const travelWidth = width - THUMB_SIZE;
 
   const changeValue = (nextValue) => onChange(clamp(Math.round(nextValue), 0, max));
   const handleTouch = ({ x }) => changeValue(((x - THUMB_SIZE / 2) / travelWidth) * max);
@@ -46,8 +46,8 @@ export default function GradientSlider({ label, value, max, onChange, trackColor
             applyStep(STEPS_BY_ACTION[nativeEvent.actionName])
           }
           onKeyDown={({ nativeEvent }) => applyStep(STEPS_BY_KEY[nativeEvent.key])}
-          onLayout={({ nativeEvent }) => setTravelWidth(nativeEvent.layout.width - THUMB_SIZE)}
-          style={[styles.slider, travelWidth === 0 && styles.unmeasured]}
+          {...measureProps}
+          style={styles.slider}
         >
           <LinearGradient colors={trackColors} start={[0, 0]} end={[1, 0]} style={styles.track} />
           <View
@@ -69,8 +69,6 @@ export default function GradientSlider({ label, value, max, onChange, trackColor
 
 const styles = StyleSheet.create({
   slider: { height: SIZES.touchTarget, justifyContent: 'center', borderRadius: RADII.pill },
-  // Until the width is known, a touch position cannot be converted to a value.
-  unmeasured: { pointerEvents: 'none' },
   track: { height: 20, borderRadius: 10 },
   thumb: {
     position: 'absolute',

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { playHaptic } from '../../../components';
 import { RADII, SIZES } from '../../../constants';
+import { useMeasuredWidth } from '../../../hooks';
 
 const KEY_OFFSETS = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 const ACTION_OFFSETS = { decrement: -1, increment: 1 };
@@ -21,7 +21,7 @@ export default function ChartSelector({
   renderChart,
   onSelect,
 }) {
-  const [width, setWidth] = useState(0);
+  const [width, measureProps] = useMeasuredWidth();
 
   function selectIndex(index) {
     playHaptic('selection');
@@ -58,7 +58,7 @@ export default function ChartSelector({
           moveSelection(ACTION_OFFSETS[nativeEvent.actionName])
         }
         onKeyDown={handleKeyDown}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        {...measureProps}
         style={styles.chart}
       >
         {width > 0 && renderChart({ width, selectedIndex })}
