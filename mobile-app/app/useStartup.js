@@ -2,8 +2,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { createSyncEngine } from '../features/account';
 import { changeLanguage } from '../i18n';
+import { NewerFormatError } from '../store/indexStorage';
 import { openStores } from '../store/openStores';
-import { NewerFormatError } from '../store/shardStorage';
 
 SplashScreen.preventAutoHideAsync();
 

@@ -5,8 +5,8 @@ import { setImmediate } from 'node:timers/promises';
 import * as core from '@plumjar/core';
 import { buildPlanDraft, createMemberDraft } from '@plumjar/core/testing/testFamily.js';
 import { createMemoryStorage } from '../testing/memoryStorage.js';
+import { NewerFormatError } from './indexStorage.js';
 import { openStores } from './openStores.js';
-import { NewerFormatError } from './shardStorage.js';
 
 const TODAY = '2027-01-11';
 const INDEX_KEY = 'records/index';
@@ -138,6 +138,41 @@ test('a large change survives a restart', async () => {
   const { storage, addPlans } = await createFixture();
   await addPlans({ repeat: THREE_YEARS_MONTHLY });
   assert.equal((await readAllPlans(await openStore(storage))).length, 1 + 36);
+});
+
+test('a tick writes no more with years of plans than with one month', async (t) => {
+  async function measureTickWrite({ storage, store, planRef }) {
+    const setMany = t.mock.method(storage, 'setMany');
+    await store.dispatch(core.completePlan, { planRef });
+    return Object.values(setMany.mock.calls[0].arguments[0]).join('').length;
+  }
+  const largeFixture = await createFixture();
+  await largeFixture.addPlans({ repeat: { ...THREE_YEARS_MONTHLY, startDate: '2027-02-01' } });
+  assert.ok(
+    (await measureTickWrite(largeFixture)) <= (await measureTickWrite(await createFixture())),
+  );
+});
+
+test('a tick in an archived month survives a restart', async () => {
+  const { storage, store, planRef, addPlans } = await createFixture();
+  await addPlans({ repeat: THREE_YEARS_MONTHLY });
+  await store.dispatch(core.completePlan, { planRef });
+  assert.deepEqual(await readStatusAndBalance(await openStore(storage), planRef), ['done', 25]);
+});
+
+test('a missing archive is not taken for an empty history', async () => {
+  const { storage, addPlans } = await createFixture();
+  await addPlans({ repeat: THREE_YEARS_MONTHLY });
+  storage.values.delete('records/archive');
+  await assert.rejects(openStore(storage), /Missing storage key/);
+});
+
+test('removed shards do not return from the archive', async () => {
+  const { storage, store, addPlans } = await createFixture();
+  const { snapshot } = store.getState();
+  await addPlans({ repeat: THREE_YEARS_MONTHLY });
+  await store.transact(() => ({ snapshot }));
+  assert.equal((await readAllPlans(await openStore(storage))).length, 1);
 });
 
 test('a month over 2 MB is split into valid values under 2 MB and read back whole', async () => {

@@ -1,34 +1,16 @@
 // Lays shards out in a key-value store. The index names every key in use, so writing it commits.
 import { parseShard, serializeShard, splitIntoBatches } from '@plumjar/core';
-
-const STORAGE_FORMAT_VERSION = 1;
+import { createIndexStorage } from './indexStorage.js';
 
 // Android cannot read a value over 2 MB, and a UTF-16 unit takes up to 3 bytes.
 const MAX_PART_LENGTH = 600_000;
 const MAX_SHARDS_PER_WRITE = 16;
 const MAX_SHARDS_PER_READ = 32;
 
-/**
- * @typedef {object} StorageIndex
- * @property {number} formatVersion
- * @property {object} syncState The sync cursor, committed together with the records it covers.
- * @property {Record<string, object>} summaries By shard key.
- * @property {Record<string, { slot: 0 | 1, partCount: number }>} locations By shard key.
- */
+/** @typedef {import('./indexStorage.js').StorageIndex} StorageIndex */
 
 /** @type {StorageIndex} */
-const EMPTY_INDEX = {
-  formatVersion: STORAGE_FORMAT_VERSION,
-  syncState: {},
-  summaries: {},
-  locations: {},
-};
-
-export class NewerFormatError extends Error {
-  constructor(formatVersion) {
-    super(`Stored formatVersion ${formatVersion} is newer than ${STORAGE_FORMAT_VERSION}`);
-  }
-}
+const EMPTY_INDEX = { syncState: {}, summaries: {}, locations: {}, recentShardKeys: [] };
 
 function splitIntoParts(json) {
   const parts = [];
@@ -47,7 +29,7 @@ function splitIntoParts(json) {
  * @param {string} namespace Prefixes every key, so that one storage can hold several data sets.
  */
 export function createShardStorage(storage, namespace = 'records') {
-  const indexKey = `${namespace}/index`;
+  const { findIndex, encodeIndex, prepareIndexWrite } = createIndexStorage(storage, namespace);
   const shardKeyPrefix = `${namespace}/shards/`;
 
   function listPartKeys(shardKey, { slot, partCount }) {
@@ -63,16 +45,11 @@ export function createShardStorage(storage, namespace = 'records') {
 
   /** @returns {Promise<StorageIndex>} Rejects rather than present damaged data as a fresh install. */
   async function readIndex() {
-    const json = await storage.getItem(indexKey);
-    if (json === null) {
-      if ((await listStoredPartKeys()).length > 0)
-        throw new Error(`Missing storage key ${indexKey}`);
-      return EMPTY_INDEX;
-    }
-    const index = JSON.parse(json);
-    if (index.formatVersion > STORAGE_FORMAT_VERSION)
-      throw new NewerFormatError(index.formatVersion);
-    return index;
+    const index = await findIndex();
+    if (index) return index;
+    if ((await listStoredPartKeys()).length > 0)
+      throw new Error(`Missing storage key ${namespace}/index`);
+    return EMPTY_INDEX;
   }
 
   async function readShardBatch(index, shardKeys) {
@@ -108,7 +85,8 @@ export function createShardStorage(storage, namespace = 'records') {
 
   /** Writes each shard to the slot that the index does not use, so a crash leaves the old data. */
   async function stageShards(index, shardEntries, onProgress) {
-    await storage.setItem(indexKey, JSON.stringify(index));
+    // On a fresh install, staged shards without an index would look like damaged data.
+    await storage.setMany(encodeIndex(index));
     const getUnusedSlot = (shardKey) => (index.locations[shardKey]?.slot === 0 ? 1 : 0);
     const locations = {};
     for (let start = 0; start < shardEntries.length; start += MAX_SHARDS_PER_WRITE) {
@@ -150,8 +128,14 @@ export function createShardStorage(storage, namespace = 'records') {
         ? await stageShards(index, shardEntries, onProgress)
         : encodeShards(shardEntries, (shardKey) => index.locations[shardKey]?.slot ?? 0);
       const locations = { ...Object.fromEntries(keptLocations), ...encoded.locations };
-      const nextIndex = { formatVersion: STORAGE_FORMAT_VERSION, syncState, summaries, locations };
-      await storage.setMany({ ...encoded.values, [indexKey]: JSON.stringify(nextIndex) });
+      const recentShardKeys = [
+        ...new Set([...index.recentShardKeys, ...Object.keys(changedShards)]),
+      ];
+      const { nextIndex, values } = prepareIndexWrite(
+        { syncState, summaries, locations, recentShardKeys },
+        { removesShards },
+      );
+      await storage.setMany({ ...encoded.values, ...values });
       committedIndex = nextIndex;
       return nextIndex;
     } finally {
@@ -161,7 +145,8 @@ export function createShardStorage(storage, namespace = 'records') {
 
   /** Removes the whole data set. */
   async function removeAll() {
-    await storage.removeMany([...(await listStoredPartKeys()), indexKey]);
+    const keys = await storage.getAllKeys();
+    await storage.removeMany(keys.filter((key) => key.startsWith(`${namespace}/`)));
   }
 
   return { readIndex, readShards, commit, removeAll };
