@@ -4,14 +4,25 @@ import { findExcuse } from '../excuses/excuses.js';
 import { findMember, listMembers } from '../members/memberQueries.js';
 import { compareByCreation, compareStrings } from '../records/ordering.js';
 import { getShard, listMemberShards } from '../snapshot/readSnapshot.js';
-import { getCollection, getMonthShardKey, listRecords } from '../snapshot/shard.js';
-import { groupBy } from '../utils/collections.js';
+import { getCollection, getMonthShardKey } from '../snapshot/shard.js';
+import { groupBy, memoizeByIdentity } from '../utils/collections.js';
 import { tallyPlans } from './planTally.js';
 import { listShardPlanViews } from './planView.js';
 
 const RECENT_DAY_COUNT = 14;
 const RECENT_PLAN_COUNT = 6;
 const UNTIMED_SORT_KEY = '24:00';
+
+// A tick changes neither the plans nor other months' summaries, so both results outlive it.
+const listPlanMonths = memoizeByIdentity(({ planDays }) => Object.keys(planDays));
+const groupPlansByDate = memoizeByIdentity((plansById) => [
+  ...groupBy(plansById.values(), ({ date }) => date).values(),
+]);
+
+function listPlansInRange(shard, range) {
+  const dayGroups = groupPlansByDate(getCollection(shard, 'plans'));
+  return dayGroups.filter((plans) => isInRange(plans[0].date, range)).flat();
+}
 
 function compareBySchedule({ plan: left }, { plan: right }) {
   return (
@@ -31,14 +42,11 @@ function markExcused(snapshot, view) {
 /** @returns {import('./planView.js').PlanView[]} By date and time; untimed plans end each day. */
 export function listPlanViews(snapshot, { memberId, from, to }) {
   const monthRange = { from: getMonthKey(from), to: getMonthKey(to) };
-  const hasPlansInRange = ({ planDays }) =>
-    Object.keys(planDays).some((month) => isInRange(month, monthRange));
+  const hasPlansInRange = (summary) =>
+    listPlanMonths(summary).some((month) => isInRange(month, monthRange));
 
   return listMemberShards(snapshot, memberId, hasPlansInRange)
-    .flatMap((shard) => {
-      const plans = listRecords(shard, 'plans').filter(({ date }) => date >= from && date <= to);
-      return listShardPlanViews(shard, plans);
-    })
+    .flatMap((shard) => listShardPlanViews(shard, listPlansInRange(shard, { from, to })))
     .map((view) => markExcused(snapshot, view))
     .sort(compareBySchedule);
 }

@@ -1,7 +1,7 @@
 // Finds in a snapshot what createBalancingEntries needs to know about an action's subjects.
 import { flattenRecordSet } from '../records/recordSet.js';
 import { getFamilyCollection, getShards } from '../snapshot/readSnapshot.js';
-import { FAMILY_SHARD_KEY, getMonthShardKey, toRecordSet } from '../snapshot/shard.js';
+import { FAMILY_SHARD_KEY, getMonthShardKey, listRecords } from '../snapshot/shard.js';
 import { groupBy } from '../utils/collections.js';
 import { createBalancingEntries } from './balancingEntries.js';
 import { collectSubjectIds, getSubjectId } from './subjects.js';
@@ -19,12 +19,19 @@ function listSubjectShardKeys(snapshot, changes) {
   return [...new Set(shardKeys)];
 }
 
+function listEntriesOfSubjects(shard, subjectIds) {
+  return Object.keys(shard.records).flatMap((collection) =>
+    listRecords(shard, collection)
+      .filter((record) => subjectIds.has(getSubjectId(collection, record)))
+      .map((record) => ({ collection, record })),
+  );
+}
+
 /** @param {import('../snapshot/readSnapshot.js').Snapshot} snapshot Already holds `changes`. */
 export function createEntriesForChanges(snapshot, changes, context) {
   const subjectIds = collectSubjectIds(changes);
-  const subjectEntries = getShards(snapshot, listSubjectShardKeys(snapshot, changes))
-    .flatMap((shard) => flattenRecordSet(toRecordSet(shard)))
-    .filter(({ collection, record }) => subjectIds.has(getSubjectId(collection, record)));
+  const shards = getShards(snapshot, listSubjectShardKeys(snapshot, changes));
+  const subjectEntries = shards.flatMap((shard) => listEntriesOfSubjects(shard, subjectIds));
   const groups = groupBy(subjectEntries, ({ collection, record }) =>
     getSubjectId(collection, record),
   );

@@ -27,12 +27,12 @@ export class ShardsNotLoadedError extends Error {
   }
 }
 
-const groupSummariesByMember = memoizeByIdentity((summaries) =>
-  groupBy(Object.entries(summaries), ([shardKey]) => getShardMemberId(shardKey)),
+const groupShardKeysByMember = memoizeByIdentity((summaries) =>
+  groupBy(Object.keys(summaries), getShardMemberId),
 );
 
-const getMemberSummaryEntries = (snapshot, memberId) =>
-  groupSummariesByMember(snapshot.summaries).get(memberId) ?? [];
+const getMemberShardKeys = (snapshot, memberId) =>
+  groupShardKeysByMember(snapshot.summaries).get(memberId) ?? [];
 
 const listLiveRecords = memoizeByIdentity((recordsById) =>
   [...recordsById.values()].filter(({ deleted }) => !deleted),
@@ -48,14 +48,13 @@ export function getShards(snapshot, shardKeys) {
 export const getShard = (snapshot, shardKey) => getShards(snapshot, [shardKey])[0];
 
 export function listMemberSummaries(snapshot, memberId) {
-  return getMemberSummaryEntries(snapshot, memberId).map(([, summary]) => summary);
+  return getMemberShardKeys(snapshot, memberId).map((shardKey) => snapshot.summaries[shardKey]);
 }
 
 /** The keys of the member's shards whose summary passes `isRelevant`, oldest first. */
 export function listMemberShardKeys(snapshot, memberId, isRelevant) {
-  return getMemberSummaryEntries(snapshot, memberId)
-    .filter(([, summary]) => isRelevant(summary))
-    .map(([shardKey]) => shardKey)
+  return getMemberShardKeys(snapshot, memberId)
+    .filter((shardKey) => isRelevant(snapshot.summaries[shardKey]))
     .sort();
 }
 

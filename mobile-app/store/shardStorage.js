@@ -119,15 +119,16 @@ export function createShardStorage(storage, namespace = 'records') {
   async function commit(index, { summaries, syncState, changedShards }, onProgress) {
     const shardEntries = Object.entries(changedShards);
     const isLarge = shardEntries.length > MAX_SHARDS_PER_WRITE;
-    const keptLocations = Object.entries(index.locations).filter(([key]) => key in summaries);
-    const removesShards = keptLocations.length < Object.keys(index.locations).length;
+    const removedShardKeys = Object.keys(index.locations).filter((key) => !(key in summaries));
+    const removesShards = removedShardKeys.length > 0;
 
     let committedIndex = index;
     try {
       const encoded = isLarge
         ? await stageShards(index, shardEntries, onProgress)
         : encodeShards(shardEntries, (shardKey) => index.locations[shardKey]?.slot ?? 0);
-      const locations = { ...Object.fromEntries(keptLocations), ...encoded.locations };
+      const locations = { ...index.locations, ...encoded.locations };
+      removedShardKeys.forEach((shardKey) => delete locations[shardKey]);
       const recentShardKeys = [
         ...new Set([...index.recentShardKeys, ...Object.keys(changedShards)]),
       ];
