@@ -55,7 +55,10 @@ test('the free tier shows the tiles, and the charts lead to the paywall', async 
 test('with Plus, a tap on a chart shows the value', async ({ app, page }) => {
   await app.open('/statistics', { family: createFamily({ isPlus: true }) });
   await expect(page.getByRole('slider')).toHaveCount(4);
-  await app.getByRole('slider', 'Completion rate').locator('circle').click();
+  const chart = app.getByRole('slider', 'Completion rate');
+  const chartBox = await chart.boundingBox();
+  const pointBox = await chart.locator('circle').boundingBox();
+  await chart.click({ position: { x: pointBox.x - chartBox.x, y: pointBox.y - chartBox.y } });
   await expect(app.getText('Thu 14: 50%, 1 of 2 done')).toBeVisible();
 });
 

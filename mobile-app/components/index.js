@@ -5,6 +5,7 @@ export { default as Chip } from './controls/Chip';
 export { default as ChipGroup } from './controls/ChipGroup';
 export { getCurrentItemProps } from './controls/getCurrentItemProps';
 export { default as EditDeleteButtons } from './controls/EditDeleteButtons';
+export { getTapPositionProps } from './controls/getTapPositionProps';
 export { default as IconButton } from './controls/IconButton';
 export { default as SegmentedControl } from './controls/SegmentedControl';
 export { default as SwipeArea } from './controls/SwipeArea';

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { FieldFrame } from '../../../components';
+import { FieldFrame, getTapPositionProps } from '../../../components';
 import { RADII, SIZES } from '../../../constants';
 import { useMeasuredWidth, useTheme } from '../../../hooks';
 
@@ -27,11 +27,10 @@ export default function GradientSlider({ label, value, max, onChange, trackColor
 
   // A vertical drag is left to the screen's scroll view.
   const panGesture = Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onUpdate(handleTouch);
-  const tapGesture = Gesture.Tap().runOnJS(true).onStart(handleTouch);
 
   return (
     <FieldFrame label={label}>
-      <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
         <View
           accessible
           tabIndex={0}
@@ -47,6 +46,7 @@ export default function GradientSlider({ label, value, max, onChange, trackColor
           }
           onKeyDown={({ nativeEvent }) => applyStep(STEPS_BY_KEY[nativeEvent.key])}
           {...measureProps}
+          {...getTapPositionProps(handleTouch)}
           style={styles.slider}
         >
           <LinearGradient colors={trackColors} start={[0, 0]} end={[1, 0]} style={styles.track} />
@@ -68,7 +68,12 @@ export default function GradientSlider({ label, value, max, onChange, trackColor
 }
 
 const styles = StyleSheet.create({
-  slider: { height: SIZES.touchTarget, justifyContent: 'center', borderRadius: RADII.pill },
+  slider: {
+    pointerEvents: 'box-only',
+    height: SIZES.touchTarget,
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
   track: { height: 20, borderRadius: 10 },
   thumb: {
     position: 'absolute',

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { playHaptic } from '../../../components';
+import { getTapPositionProps, playHaptic } from '../../../components';
 import { RADII, SIZES } from '../../../constants';
 import { useMeasuredWidth } from '../../../hooks';
 
@@ -37,36 +36,33 @@ export default function ChartSelector({
     moveSelection(KEY_OFFSETS[event.key]);
   }
 
-  const tapGesture = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(({ x, y }) => selectIndex(getIndexAt({ x, y, width })));
+  const handleTap = ({ x, y }) => selectIndex(getIndexAt({ x, y, width }));
 
   return (
-    <GestureDetector gesture={tapGesture} touchAction="pan-y">
-      <View
-        accessible
-        // iOS gives role="slider" no adjustable trait.
-        accessibilityRole="adjustable"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={itemCount}
-        aria-valuenow={selectedIndex === null ? 0 : selectedIndex + 1}
-        aria-valuetext={valueText}
-        tabIndex={0}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveSelection(ACTION_OFFSETS[nativeEvent.actionName])
-        }
-        onKeyDown={handleKeyDown}
-        {...measureProps}
-        style={styles.chart}
-      >
-        {width > 0 && renderChart({ width, selectedIndex })}
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      // iOS gives role="slider" no adjustable trait.
+      accessibilityRole="adjustable"
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={itemCount}
+      aria-valuenow={selectedIndex === null ? 0 : selectedIndex + 1}
+      aria-valuetext={valueText}
+      tabIndex={0}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveSelection(ACTION_OFFSETS[nativeEvent.actionName])
+      }
+      onKeyDown={handleKeyDown}
+      {...measureProps}
+      {...getTapPositionProps(handleTap)}
+      style={styles.chart}
+    >
+      {width > 0 && renderChart({ width, selectedIndex })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { minHeight: SIZES.touchTarget, borderRadius: RADII.cell },
+  chart: { minHeight: SIZES.touchTarget, borderRadius: RADII.cell, pointerEvents: 'box-only' },
 });
